@@ -1,0 +1,61 @@
+const backend = {
+  globalSetup: '<rootDir>/test/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
+};
+
+const node = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', {targets: {node: 'current'}}],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+};
+
+// These packages ship source or ES modules, which Metro compiles and Jest must too.
+const UNCOMPILED = [
+  '@?react-native',
+  '@react-navigation',
+  '@?expo',
+  '@?firebase',
+  '@reduxjs',
+  'immer',
+  'nativewind',
+  'p-timeout',
+  'react-redux',
+];
+
+const phone = {
+  preset: '@react-native/jest-preset',
+  transform: {
+    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+};
+
+const project = (displayName, folders, settings) => ({
+  displayName,
+  roots: folders.map(folder => `<rootDir>/test/${folder}`),
+  ...settings,
+});
+
+module.exports = {
+  // The files share one backend, and each may clear it.
+  maxWorkers: 1,
+  testTimeout: 60_000,
+  projects: [
+    project('domain', ['domain'], node),
+    project('server', ['functions', 'rules'], {...node, ...backend}),
+    project('browser', ['browser'], {...node, ...backend}),
+    project('device', ['device'], phone),
+    project('app', ['app', 'acceptance'], {...phone, ...backend}),
+  ],
+};
