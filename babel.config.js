@@ -3,5 +3,5 @@ module.exports = {
     ['babel-preset-expo', {jsxImportSource: 'nativewind'}],
     'nativewind/babel',
   ],
-  plugins: [['module:react-native-dotenv', {moduleName: '@env'}]],
+  plugins: [['module:react-native-dotenv', {moduleName: '@env', quiet: true}]],
 };
