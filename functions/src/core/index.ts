@@ -1,0 +1,9 @@
+export type {Member, Staff, User, Visitor} from './askers';
+export {memberCall, openCall, parseInput, staffCall, userCall} from './calls';
+export type {Callable, CallFacts} from './calls';
+export {logFault} from './faults';
+export {db} from './firestore';
+export {takeTurn, type RateLimit} from './rateLimit';
+export {toDocument, toRecord, toRecordOrNull, toTimestamp} from './records';
+export {refuse} from './refuse';
+export {isLoopback, secureUrl} from './tls';

@@ -1,0 +1,48 @@
+import {hash} from 'node:crypto';
+import {FieldValue} from 'firebase-admin/firestore';
+import type {Instant} from '../../../domain/time';
+import {db} from './firestore';
+import {toTimestamp} from './records';
+import {refuse} from './refuse';
+
+export interface RateLimit {
+  name: string;
+  max: number;
+  /** The length of one period, in milliseconds. */
+  per: number;
+}
+
+export interface Turn {
+  /** For an attempt that turned out not to count. */
+  giveBack(): Promise<void>;
+}
+
+/**
+ * Counts one attempt by `subject`, and refuses with `tooManyRequests` past the
+ * limit. It counts before it looks, so racing attempts cannot slip through, and
+ * no transaction makes people who share an address wait for each other.
+ */
+export async function takeTurn(
+  limit: RateLimit,
+  subject: string,
+  now: Instant,
+): Promise<Turn> {
+  const period = Math.floor(now / limit.per);
+  const expiresAt = toTimestamp((period + 1) * limit.per);
+  const counter = db.doc(
+    `rateLimits/${limit.name}_${hash('sha256', `${period} ${subject}`)}`,
+  );
+  const add = async (turns: number): Promise<void> => {
+    await counter.set(
+      {count: FieldValue.increment(turns), expiresAt},
+      {merge: true},
+    );
+  };
+
+  await add(1);
+  if ((await counter.get()).get('count') > limit.max) {
+    await add(-1);
+    refuse('tooManyRequests');
+  }
+  return {giveBack: () => add(-1)};
+}

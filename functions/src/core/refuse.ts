@@ -1,0 +1,31 @@
+import {HttpsError, type FunctionsErrorCode} from 'firebase-functions/https';
+import type {Refusal} from '../../../domain/refusals';
+
+// Clients read `details.reason`. These codes only give each refusal a fitting HTTP status.
+const ERROR_CODES: Record<string, FunctionsErrorCode> = {
+  invalidInput: 'invalid-argument',
+  signInRequired: 'unauthenticated',
+  accountDeleted: 'permission-denied',
+  notStaff: 'permission-denied',
+  notFound: 'not-found',
+  cardNotFound: 'not-found',
+  tooManyRequests: 'resource-exhausted',
+  codeTooSoon: 'resource-exhausted',
+  mailUnavailable: 'unavailable',
+  pointServiceUnavailable: 'unavailable',
+  serverFault: 'internal',
+};
+
+/**
+ * Ends the call with a coded error. A call with codes of its own names their
+ * type: `refuse<StaffRefusal>(…)`.
+ */
+export function refuse<Reason extends string = Refusal>(
+  reason: NoInfer<Reason>,
+  details: object = {},
+): never {
+  throw new HttpsError(ERROR_CODES[reason] ?? 'failed-precondition', reason, {
+    ...details,
+    reason,
+  });
+}

@@ -1,0 +1,1 @@
+export {lookUpPostcode} from './members/lookUpPostcode';
