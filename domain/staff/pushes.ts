@@ -44,6 +44,8 @@ export interface Push {
   itemId: string;
   title: string;
   body: string;
+  /** Travels in the push of a pushOnly coupon, and unlocks that coupon. */
+  unlockKey: string | null;
   status: 'queued' | 'sending' | 'stopped' | 'done';
   /** Null unless the status is `stopped`. */
   stopReason: 'gatewayUnavailable' | 'itemNotLive' | null;

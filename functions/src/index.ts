@@ -1,1 +1,14 @@
 export {lookUpPostcode} from './members/lookUpPostcode';
+export {listFlyers} from './content/flyers';
+export {getNews, listNews} from './content/news';
+export {acquireCoupon} from './coupons/acquireCoupon';
+export {listCoupons} from './coupons/listCoupons';
+export {redeemCoupon} from './coupons/redeemCoupon';
+export {unlockCoupon} from './coupons/unlockCoupon';
+export {checkIn} from './miles/checkIn';
+export {getMiles} from './miles/getMiles';
+export {playScratch} from './miles/scratch';
+export {awardStepMiles} from './miles/steps';
+export {deliverPush} from './push/deliverPush';
+export {releasePushToken} from './push/releasePushToken';
+export {sendPush} from './push/sendPush';
