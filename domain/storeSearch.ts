@@ -1,0 +1,115 @@
+import type {Position} from './distance';
+import {ENGLISH_PREFECTURE_NAMES, type Prefecture} from './prefectures';
+import {BRAND_NAMES, type Brand, type ListedStore} from './stores';
+import {plainWidth} from './text';
+
+const KATAKANA_TO_HIRAGANA = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
+const RADIANS = Math.PI / 180;
+
+interface GlobePoint {
+  x: number;
+  y: number;
+  z: number;
+}
+
+/** A store with the work that every keystroke and every fix would otherwise repeat. */
+export interface IndexedStore {
+  store: ListedStore;
+  foldedName: string;
+  foldedText: string;
+  point: GlobePoint;
+}
+
+export interface StoreFilter {
+  keywords: string;
+  prefecture?: Prefecture;
+  brand?: Brand;
+  pharmacyOnly?: boolean;
+}
+
+/** Gives one spelling to the ways in which people write the same place. */
+function fold(text: string): string {
+  return (
+    plainWidth(text)
+      .toLowerCase()
+      // 緑ヶ丘, 緑ケ丘 and 緑が丘 are one name.
+      .replace(/[ヶヵ]/g, 'ケ')
+      .replace(/([一-龠])が/g, '$1ケ')
+      .replace(/[ァ-ヴ]/g, kana =>
+        String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA),
+      )
+      .replace(/(\d)[‐–—―−ー]/g, '$1-')
+      // Or else a search for 京都 (Kyoto) would find all of 東京都 (Tokyo).
+      .replace(/東京都/g, '東京')
+  );
+}
+
+function globePoint({lat, lng}: Position): GlobePoint {
+  const radius = Math.cos(lat * RADIANS);
+  return {
+    x: radius * Math.cos(lng * RADIANS),
+    y: radius * Math.sin(lng * RADIANS),
+    z: Math.sin(lat * RADIANS),
+  };
+}
+
+export function indexStores(stores: ListedStore[]): IndexedStore[] {
+  return stores.map(store => {
+    const {prefecture, address} = store;
+    const brand = BRAND_NAMES[store.brand];
+    const foldedName = fold(store.name);
+    const rest = `${address} ${prefecture} ${ENGLISH_PREFECTURE_NAMES[prefecture]} ${brand.en} ${brand.ja}`;
+    return {
+      store,
+      foldedName,
+      foldedText: `${foldedName} ${fold(rest)}`,
+      point: globePoint(store),
+    };
+  });
+}
+
+/** On a globe, the larger the dot product of two points, the nearer they are. */
+export function nearestFirst(
+  stores: IndexedStore[],
+  from: Position,
+): IndexedStore[] {
+  const {x, y, z} = globePoint(from);
+  return stores
+    .map(entry => ({
+      entry,
+      nearness: entry.point.x * x + entry.point.y * y + entry.point.z * z,
+    }))
+    .sort((a, b) => b.nearness - a.nearness)
+    .map(({entry}) => entry);
+}
+
+/** Every word must match. Matches by name come first; otherwise the order is kept. */
+export function searchStores(
+  stores: IndexedStore[],
+  filter: StoreFilter,
+): ListedStore[] {
+  const words = fold(filter.keywords).split(/\s+/);
+  const byName: ListedStore[] = [];
+  const byPlace: ListedStore[] = [];
+  for (const {store, foldedName, foldedText} of stores) {
+    if (
+      passes(store, filter) &&
+      words.every(word => foldedText.includes(word))
+    ) {
+      const isNamed = words.every(word => foldedName.includes(word));
+      (isNamed ? byName : byPlace).push(store);
+    }
+  }
+  return byName.concat(byPlace);
+}
+
+function passes(
+  store: ListedStore,
+  {prefecture, brand, pharmacyOnly}: StoreFilter,
+): boolean {
+  return (
+    (!prefecture || store.prefecture === prefecture) &&
+    (!brand || store.brand === brand) &&
+    (!pharmacyOnly || store.hasPharmacy)
+  );
+}
