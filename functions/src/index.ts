@@ -12,3 +12,6 @@ export {awardStepMiles} from './miles/steps';
 export {deliverPush} from './push/deliverPush';
 export {releasePushToken} from './push/releasePushToken';
 export {sendPush} from './push/sendPush';
+export * from './staff/importStores';
+export * from './staff/reads';
+export * from './staff/saves';
