@@ -1,0 +1,40 @@
+import {createSecureStorage} from '../../src/device/secureStorage.service';
+
+const mockKeychain = new Map();
+jest.mock('react-native-sensitive-info', () => ({
+  getItem: async key => mockKeychain.get(key) ?? null,
+  setItem: async (key, value, options) =>
+    mockKeychain.set(key, {value, options}),
+  clearService: async () => mockKeychain.clear(),
+}));
+
+function newInstall() {
+  const items = new Map();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+  };
+}
+
+let install;
+beforeEach(async () => {
+  install = newInstall();
+  await createSecureStorage(install).setItem('user', 'hanako');
+});
+
+test('the sign-in survives a restart', async () => {
+  expect(await createSecureStorage(install).getItem('user')).toBe('hanako');
+});
+
+test("a new install's very first read finds no earlier sign-in", async () => {
+  expect(await createSecureStorage(newInstall()).getItem('user')).toBeNull();
+});
+
+test('unreadable ordinary storage does not cost the sign-in', async () => {
+  install.getItem = () => Promise.reject(new Error('Disk error'));
+  expect(await createSecureStorage(install).getItem('user')).toBe('hanako');
+});
+
+test('the sign-in is saved without a biometric lock', () => {
+  expect(mockKeychain.get('user').options.accessControl).toBe('none');
+});
