@@ -2,7 +2,7 @@ import {execFile} from 'node:child_process';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
-import {BUILD, ROOT, type Bundle} from './shipped';
+import {BUILD, ROOT, sourcesOf, type Bundle} from './shipped';
 
 const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -52,14 +52,11 @@ async function bundlePlatform(platform: 'android' | 'ios'): Promise<Bundle> {
     ],
   );
 
-  const {sources}: {sources: string[]} = JSON.parse(
-    await fs.readFile(sourceMap, 'utf8'),
-  );
   return {
     name: platform,
     bytes: (await fs.stat(bytecode)).size,
     // Metro names files from the project's root, with a leading slash.
-    sources: sources.map(source => path.join(ROOT, source)),
+    sources: sourcesOf(sourceMap).map(source => path.join(ROOT, source)),
   };
 }
 

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import path from 'node:path';
 
 export const ROOT = path.join(__dirname, '..');
@@ -11,6 +12,10 @@ export interface Bundle {
   bytes: number;
   /** The absolute path of each file that went into it. */
   sources: string[];
+}
+
+export function sourcesOf(sourceMapFile: string): string[] {
+  return JSON.parse(fs.readFileSync(sourceMapFile, 'utf8')).sources;
 }
 
 /** Those of `sources` that must not ship, named from the project's root. */
