@@ -31,7 +31,10 @@ export const newsSchema = v.pipe(
     {
       ...saveEntries,
       title: titleSchema,
-      bodyHtml: requiredText(MAX_BODY_LENGTH),
+      bodyHtml: v.pipe(
+        requiredText(Infinity),
+        v.maxLength(MAX_BODY_LENGTH, 'bodyLength'),
+      ),
       imageUrl: v.nullish(imageUrlSchema, null),
       publishedAt: instantSchema,
       targetPrefectures: v.nullish(

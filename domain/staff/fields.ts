@@ -29,8 +29,9 @@ export const instantSchema = v.pipe(
 export const numberSchema = v.pipe(
   v.union([v.number(), v.string()], 'required'),
   v.transform(typed => plainWidth(String(typed))),
-  v.decimal('number'),
-  v.transform(Number),
+  v.nonEmpty('required'),
+  v.toNumber('number'),
+  v.finite('number'),
 );
 
 export function wholeNumber(

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {requiredText} from '../fields';
+import {idSchema, requiredText} from '../fields';
 import {PREFECTURES} from '../prefectures';
 import {BRANDS} from '../stores';
 import {plainWidth} from '../text';
@@ -26,6 +26,7 @@ export const storeSchema = v.pipe(
   v.object(
     {
       ...saveEntries,
+      id: v.pipe(oneLine(100), idSchema),
       brand: v.pipe(v.string('required'), v.picklist(BRANDS, 'brand')),
       name: oneLine(100),
       prefecture: v.pipe(

@@ -80,8 +80,7 @@ export function cellValues({
       prefecture &&
       (PREFECTURE_SPELLINGS.get(comparable(prefecture)) ?? prefecture),
     phone: cells.phone && phone(cells.phone),
-    hoursText:
-      cells.hoursText && dashAsNothing(cells.hoursText.replaceAll('\r', '')),
+    hoursText: cells.hoursText && dashAsNothing(cells.hoursText),
     lat: lat && degrees(lat),
     lng: lng && degrees(lng),
     hasPharmacy: cells.hasPharmacy && yesOrNo(cells.hasPharmacy),

@@ -27,7 +27,9 @@ const HEADINGS = {
 export type Column = keyof typeof HEADINGS;
 const COLUMNS = Object.keys(HEADINGS) as Column[];
 
-export const MAX_TITLE_ROWS = 50;
+const MAX_TITLE_ROWS = 50;
+// "# a note" or "#type", but not a spreadsheet's "#N/A" or a store's "#12".
+const COMMENT = /^#[\sa-z]/;
 
 export interface StoreRow {
   number: number;
@@ -65,7 +67,7 @@ function columnOf(heading: string): Column | undefined {
   return COLUMNS.find(column => HEADINGS[column].split(' ').includes(wanted));
 }
 
-function findHeadingRow(sheet: SheetRow[]): SheetRow | undefined {
+export function findHeadingRow(sheet: SheetRow[]): SheetRow | undefined {
   const top = sheet.slice(0, MAX_TITLE_ROWS + 1);
   const scores = top.map(
     row => new Set(row.cells.map(columnOf).filter(Boolean)).size,
@@ -96,6 +98,10 @@ function toStoreRow(row: SheetRow, columns: (Column | undefined)[]): StoreRow {
       cells[column] = texts[index];
     }
   });
+  if (cells.id) {
+    // Some programs export a code as a number, and write 103 as 103.0.
+    cells.id = cells.id.replace(/^(\d+)\.0+$/, '$1');
+  }
   const overflows = texts.slice(columns.length).some(Boolean);
   return {number: row.number, cells, overflows};
 }
@@ -121,6 +127,7 @@ export function readStoreTable(sheet: SheetRow[]): StoreTable | TableProblem {
   const columns = headings.map(columnOf);
   const rows = sheet
     .filter(row => row.number > headingRow.number)
+    .filter(row => !COMMENT.test(row.cells[0]))
     .map(row => toStoreRow(row, columns))
     .filter(holdsAStore);
   if (rows.length === 0) {
