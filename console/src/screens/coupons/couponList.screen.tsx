@@ -1,0 +1,85 @@
+import {Skeleton, Typography} from '@mui/material';
+import type {ReactElement} from 'react';
+import {DataTable, useReference, useTranslate} from 'react-admin';
+import type {CouponUse} from '../../../../domain/staff/calls';
+import {CONTENT_STATUSES, type Row} from '../../../../domain/staff/records';
+import {Picture} from '../../components/Picture';
+import {RecordList} from '../../components/RecordList';
+import {TwoLines} from '../../components/TwoLines';
+import {useWording} from '../../locales/useWording';
+
+const Column = DataTable.Col<Row<'coupons'>>;
+
+/** react-admin gathers a page's look-ups into one call. */
+function UseCounts({couponId}: {couponId: string}): ReactElement {
+  const t = useTranslate();
+  const {referenceRecord: counts, error} = useReference<CouponUse>({
+    reference: 'couponUse',
+    id: couponId,
+  });
+  if (!counts) {
+    return error ? <>{t('resources.coupons.countFailed')}</> : <Skeleton />;
+  }
+  return (
+    <>
+      <div>
+        {t('resources.coupons.acquired', {
+          count: counts.acquired.toLocaleString(),
+        })}
+      </div>
+      <div>
+        {t('resources.coupons.used', {count: counts.used.toLocaleString()})}
+      </div>
+    </>
+  );
+}
+
+export function CouponList(): ReactElement {
+  const t = useTranslate();
+  const wording = useWording();
+
+  function outline({
+    discountText,
+    limitedFor,
+    milesCost,
+  }: Row<'coupons'>): string {
+    const cost =
+      milesCost && t('resources.coupons.cost', {smart_count: milesCost});
+    return [discountText, cost, t(`resources.coupons.kinds.${limitedFor}`)]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  return (
+    <RecordList
+      statuses={CONTENT_STATUSES}
+      sort={{field: 'startsAt', order: 'DESC'}}>
+      <Column
+        source="title"
+        render={coupon => (
+          <TwoLines
+            lead={<Picture url={coupon.imageUrl} width={72} height={44} />}
+            title={coupon.title}
+            line={outline(coupon)}
+          />
+        )}
+      />
+      <Column
+        source="startsAt"
+        label="app.period"
+        render={coupon => (
+          <>
+            {wording.time(coupon.startsAt)}
+            <Typography variant="body2" color="textSecondary">
+              – {wording.time(coupon.endsAt)}
+            </Typography>
+          </>
+        )}
+      />
+      <Column
+        label="resources.coupons.members"
+        render={coupon => <UseCounts couponId={coupon.id} />}
+      />
+    </RecordList>
+  );
+}
