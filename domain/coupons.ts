@@ -101,3 +101,15 @@ export function milesMissing(
 ): number {
   return Math.max(0, (coupon.milesCost ?? 0) - balance);
 }
+
+export type Reward = MemberCoupon & {milesCost: number};
+
+/** The rewards that the member can still get, cheapest first. */
+export function openRewards(coupons: MemberCoupon[]): Reward[] {
+  return coupons
+    .filter(
+      (coupon): coupon is Reward =>
+        Boolean(coupon.milesCost) && coupon.state === 'available',
+    )
+    .sort((a, b) => a.milesCost - b.milesCost);
+}

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type {JapanDate} from './time';
 
 export const mileEntrySchema = v.object({
   id: v.string(),
@@ -33,4 +34,14 @@ export interface MilesChange {
   balance: number;
   /** Empty when the call paid nothing, as on a repeat. */
   entries: MileEntry[];
+}
+
+/** A new day starts with an unplayed card and no check-ins. */
+export function summaryOn(
+  date: JapanDate,
+  summary: MilesSummary,
+): MilesSummary {
+  return date > summary.today
+    ? {...summary, today: date, scratchPrize: null, checkedInStoreIds: []}
+    : summary;
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {dateSchema, postcodeSchema, requiredText} from './fields';
-import {PREFECTURES, type Prefecture} from './prefectures';
+import {PREFECTURES} from './prefectures';
 import {domesticPhone} from './text';
 import type {JapanDate} from './time';
 
@@ -9,17 +9,18 @@ export type Gender = (typeof GENDERS)[number];
 
 export const EARLIEST_BIRTH_DATE = '1900-01-01';
 
-export interface Profile {
-  familyName: string;
-  givenName: string;
-  postcode: string;
-  prefecture: Prefecture;
-  city: string;
-  street: string;
-  phone: string;
-  birthDate: JapanDate;
-  gender: Gender;
-}
+export const storedProfileSchema = v.object({
+  familyName: v.string(),
+  givenName: v.string(),
+  postcode: v.string(),
+  prefecture: v.picklist(PREFECTURES),
+  city: v.string(),
+  street: v.string(),
+  phone: v.string(),
+  birthDate: v.string(),
+  gender: v.picklist(GENDERS),
+});
+export type Profile = v.InferOutput<typeof storedProfileSchema>;
 
 /** A profile as it stands in a form, before any check. */
 export type TypedProfile = Record<keyof Profile, string>;

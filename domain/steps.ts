@@ -41,3 +41,19 @@ export function settleStepDay(
     milesDue: milesAwarded - paid,
   };
 }
+
+/** The days on which the phone counts more steps than the server has heard of. */
+export function unreportedDays(
+  counted: StepReport[],
+  known: StepDay[],
+): StepReport[] {
+  return counted.filter(
+    ({date, steps}) =>
+      steps > (known.find(day => day.date === date)?.steps ?? 0),
+  );
+}
+
+/** From 0 to 1, where 1 is the count that earns the day's cap. */
+export function goalProgress(steps: number): number {
+  return Math.min(1, steps / (STEPS_PER_MILE * MAX_STEP_MILES));
+}
