@@ -1,0 +1,38 @@
+import {useServices} from '../context/servicesContext';
+import {preferencesChanged} from '../features/preferencesSlice';
+import {nazunaApi} from '../services';
+import {useStepsQuery, type StepReading} from '../services/phoneApi';
+import {useToday} from './useClock';
+import {useAppDispatch, useAppSelector} from './useRedux';
+
+const NO_ACCESS: StepReading = {access: 'denied', pastDays: [], stepsToday: 0};
+
+interface Steps {
+  /** Undefined until the health store has answered. */
+  reading: StepReading | undefined;
+  readAt: number | undefined;
+}
+
+export function useSteps({repeatEvery = 0} = {}): Steps {
+  const linked = useAppSelector(state => state.preferences.healthLinked);
+  const query = useStepsQuery(useToday(), {
+    skip: !linked,
+    pollingInterval: repeatEvery,
+    skipPollingIfUnfocused: true,
+  });
+  return {
+    reading: linked && !query.isError ? query.currentData : NO_ACCESS,
+    readAt: query.fulfilledTimeStamp,
+  };
+}
+
+/** Turns the health link on and shows the system's prompt. */
+export function useConnectHealth(): () => Promise<void> {
+  const {steps} = useServices();
+  const dispatch = useAppDispatch();
+  return async () => {
+    await steps.requestAccess();
+    dispatch(preferencesChanged({healthLinked: true}));
+    dispatch(nazunaApi.util.invalidateTags(['Permissions']));
+  };
+}
