@@ -1,0 +1,72 @@
+import {valibotResolver} from '@hookform/resolvers/valibot';
+import type {ReactNode} from 'react';
+import {FormProvider, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {callInputs} from '../../../../domain/calls';
+import {CODE_LIFETIME} from '../../../../domain/signIn';
+import {MINUTE} from '../../../../domain/time';
+import {ActionButton} from '../../../components/ActionButton';
+import {FailureCallout} from '../../../components/Callout';
+import {FormField} from '../../../components/FormField';
+import {Intro} from '../../../components/Intro';
+import {useSignInMutation} from '../../../services/accountApi';
+import {failureOf} from '../../../services/failure';
+import {ResendLink} from './ResendLink';
+
+interface Props {
+  email: string;
+  onChangeEmail(): void;
+}
+
+export function CodeStep({email, onChangeEmail}: Props): ReactNode {
+  const {t} = useTranslation();
+  const form = useForm({
+    resolver: valibotResolver(callInputs.verifyCode),
+    defaultValues: {email, code: ''},
+  });
+  const [signIn, attempt] = useSignInMutation();
+  const failure = failureOf(attempt.error);
+  const submit = form.handleSubmit(input => signIn(input));
+
+  function startAgain(): void {
+    attempt.reset();
+    form.reset();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Intro
+        icon="email-check-outline"
+        title={t('signIn.codeTitle')}
+        message={t('signIn.codeMessage', {
+          email,
+          minutes: CODE_LIFETIME / MINUTE,
+        })}
+      />
+      <FormField
+        name="code"
+        label={t('signIn.code')}
+        large
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={() => submit()}
+      />
+      <FailureCallout failure={failure} />
+      <View className="gap-1">
+        <ActionButton
+          label={t(failure === 'offline' ? 'common.retry' : 'signIn.verify')}
+          busy={attempt.isLoading}
+          onPress={submit}
+        />
+        <ResendLink email={email} onSent={startAgain} />
+        <ActionButton
+          look="plain"
+          label={t('signIn.changeEmail')}
+          onPress={onChangeEmail}
+        />
+      </View>
+    </FormProvider>
+  );
+}
