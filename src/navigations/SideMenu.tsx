@@ -43,6 +43,7 @@ export function SideMenu(): ReactNode {
 
   return (
     <ScrollView
+      role="navigation"
       aria-hidden={!open}
       bounces={false}
       contentContainerClassName="grow">
