@@ -6,7 +6,7 @@ import Geolocation, {
   type CurrentPositionRequest,
 } from 'react-native-background-geolocation';
 import {MAX_ACCURACY_METRES, type Fix} from '../../domain/checkIn';
-import type {LocationService, Permission} from './index';
+import type {KeyValueStorage, LocationService, Permission} from './index';
 
 // The library is built to track people. We never call its `start()`, and turn
 // off everything but single fixes while the app is open.
@@ -22,6 +22,7 @@ const FOREGROUND_ONLY: Config = {
   },
 };
 
+const LAST_ANSWER_KEY = 'location:lastAnswer';
 const FIX_TIMEOUT_SECONDS = 10;
 
 const NEW_FIX: CurrentPositionRequest = {
@@ -51,9 +52,10 @@ async function takeFix(): Promise<Fix> {
   };
 }
 
-export function createLocationService(): LocationService {
+export function createLocationService(
+  storage: KeyValueStorage,
+): LocationService {
   let configured: Promise<unknown> | undefined;
-  let askedSinceLaunch = false;
 
   function ready(): Promise<unknown> {
     configured ??= Geolocation.ready(FOREGROUND_ONLY);
@@ -66,12 +68,12 @@ export function createLocationService(): LocationService {
     if (isGranted(status)) {
       return 'granted';
     }
-    // Android tells "never asked" from "refused" only by being asked.
-    const asked =
+    // Android reports "never asked", a lapsed "only this time" and a refusal alike.
+    const refused =
       Platform.OS === 'android'
-        ? askedSinceLaunch
+        ? (await storage.getItem(LAST_ANSWER_KEY)) === 'denied'
         : status !== AuthorizationStatus.NotDetermined;
-    return asked ? 'denied' : 'unasked';
+    return refused ? 'denied' : 'unasked';
   }
 
   return {
@@ -82,8 +84,9 @@ export function createLocationService(): LocationService {
       const status = await Geolocation.requestPermission('location').catch(
         () => AuthorizationStatus.Denied,
       );
-      askedSinceLaunch = true;
-      return isGranted(status) ? 'granted' : 'denied';
+      const answer = isGranted(status) ? 'granted' : 'denied';
+      await storage.setItem(LAST_ANSWER_KEY, answer);
+      return answer;
     },
     async currentFix() {
       // The library would show the system's prompt by itself.

@@ -22,7 +22,7 @@ export function createPhoneServices(): PhoneServices {
   return {
     storage: AsyncStorage,
     secureStorage: createSecureStorage(AsyncStorage),
-    location: createLocationService(),
+    location: createLocationService(AsyncStorage),
     steps: Platform.OS === 'ios' ? healthKitSteps : healthConnectSteps,
     brightness: createBrightnessService(),
     links: createLinkService(),

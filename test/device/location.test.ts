@@ -3,6 +3,7 @@ import Geolocation, {
   AuthorizationStatus,
 } from 'react-native-background-geolocation';
 import {createLocationService} from '../../src/device/location.service';
+import {memoryStorage} from './memoryStorage';
 
 jest.mock('react-native-background-geolocation', () => ({
   ...jest.requireActual('@transistorsoft/background-geolocation-types'),
@@ -15,13 +16,13 @@ jest.mock('react-native-background-geolocation', () => ({
   },
 }));
 
-function phoneWith(platform, status) {
+function phoneWith(platform, status, storage = memoryStorage()) {
   Platform.OS = platform;
   Geolocation.getProviderState.mockResolvedValue({
     status: AuthorizationStatus[status],
   });
   Geolocation.requestPermission.mockRejectedValue(AuthorizationStatus.Denied);
-  return createLocationService();
+  return createLocationService(storage);
 }
 
 beforeEach(() => {
@@ -43,10 +44,11 @@ test('a refusal, which the library throws as a number, is an answer', async () =
   expect(await location.requestPermission()).toBe('denied');
 });
 
-test('Android counts as denied once it has refused', async () => {
-  const location = phoneWith('android', 'Denied');
-  await location.requestPermission();
-  expect(await location.permission()).toBe('denied');
+test('a refusal on Android is remembered after a restart', async () => {
+  const storage = memoryStorage();
+  await phoneWith('android', 'Denied', storage).requestPermission();
+  const restarted = phoneWith('android', 'Denied', storage);
+  expect(await restarted.permission()).toBe('denied');
 });
 
 test('without permission no fix is tried, so no prompt appears', async () => {

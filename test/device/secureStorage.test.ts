@@ -1,4 +1,5 @@
 import {createSecureStorage} from '../../src/device/secureStorage.service';
+import {memoryStorage} from './memoryStorage';
 
 const mockKeychain = new Map();
 jest.mock('react-native-sensitive-info', () => ({
@@ -8,17 +9,9 @@ jest.mock('react-native-sensitive-info', () => ({
   clearService: async () => mockKeychain.clear(),
 }));
 
-function newInstall() {
-  const items = new Map();
-  return {
-    getItem: async key => items.get(key) ?? null,
-    setItem: async (key, value) => items.set(key, value),
-  };
-}
-
 let install;
 beforeEach(async () => {
-  install = newInstall();
+  install = memoryStorage();
   await createSecureStorage(install).setItem('user', 'hanako');
 });
 
@@ -27,7 +20,7 @@ test('the sign-in survives a restart', async () => {
 });
 
 test("a new install's very first read finds no earlier sign-in", async () => {
-  expect(await createSecureStorage(newInstall()).getItem('user')).toBeNull();
+  expect(await createSecureStorage(memoryStorage()).getItem('user')).toBeNull();
 });
 
 test('unreadable ordinary storage does not cost the sign-in', async () => {
