@@ -7,4 +7,8 @@ const config = getDefaultConfig(__dirname);
 // Settings are compiled in, so code cached under other settings must not be reused.
 config.cacheVersion = JSON.stringify(readSettings());
 
-module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
