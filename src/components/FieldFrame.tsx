@@ -33,7 +33,7 @@ export function FieldFrame({label, hint, problem, children}: Props): ReactNode {
         <AppText
           kind="small"
           tone={problem ? 'bad' : 'muted'}
-          aria-live="polite">
+          accessibilityLiveRegion="polite">
           {note}
         </AppText>
       ) : null}

@@ -37,7 +37,8 @@ export function FigureCard({
         kind="hero"
         aria-label={value ?? t('common.notSynced')}
         numberOfLines={1}
-        adjustsFontSizeToFit>
+        adjustsFontSizeToFit
+        style={styles.figure}>
         {value ?? '—'}
       </AppText>
       {note ? (
@@ -51,5 +52,7 @@ export function FigureCard({
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, padding: 12, gap: 6},
+  // iOS shrinks the font but not a fixed line, and then no size fits.
+  figure: {lineHeight: undefined},
   heading: {flexDirection: 'row', alignItems: 'center', gap: 8},
 });

@@ -1,12 +1,26 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import Animated, {SlideInDown} from 'react-native-reanimated';
+import {
+  Animated,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '../context/paletteContext';
 import {ActionButton, type ActionProps} from './ActionButton';
 import {AppText} from './AppText';
 import {Columns} from './Columns';
+
+const SLIDE = 240;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -20,6 +34,16 @@ export function Sheet({title, action, onClose, children}: Props): ReactNode {
   const {t} = useTranslation();
   const {scrim, surface} = usePalette();
   const {top, bottom} = useSafeAreaInsets();
+  // Not a Reanimated layout animation: inside a Modal, those lose taps on Android.
+  const [drop] = useState(() => new Animated.Value(SLIDE));
+  useEffect(() => {
+    Animated.timing(drop, {
+      toValue: 0,
+      duration: 220,
+      useNativeDriver: false,
+    }).start();
+  }, [drop]);
+
   return (
     <Modal
       transparent
@@ -35,11 +59,14 @@ export function Sheet({title, action, onClose, children}: Props): ReactNode {
           style={styles.outside}
         />
         <Animated.View
-          entering={SlideInDown}
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
-            {backgroundColor: surface, paddingBottom: bottom},
+            {
+              backgroundColor: surface,
+              paddingBottom: bottom,
+              transform: [{translateY: drop}],
+            },
           ]}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" kind="title">

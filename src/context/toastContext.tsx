@@ -6,6 +6,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import {Keyboard} from 'react-native';
 import {SECOND} from '../../domain/time';
 import {ToastCard, type ToastMessage} from '../components/ToastCard';
 
@@ -21,6 +22,8 @@ export function ToastHost({children}: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (message) {
+      // The keyboard would cover it.
+      Keyboard.dismiss();
       const timer = setTimeout(() => setMessage(null), TIME_ON_SCREEN);
       return () => clearTimeout(timer);
     }

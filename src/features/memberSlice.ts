@@ -13,6 +13,8 @@ export const memberSchema = v.object({
   card: v.nullable(cardSchema),
   /** Whether the server has said if this account has a card. */
   lookedUp: v.boolean(),
+  /** The card of a member whose sign-in ended without their asking. */
+  lapsedCard: v.nullable(cardSchema),
 });
 
 export type Membership = 'guest' | 'unknown' | 'unregistered' | 'member';
@@ -21,6 +23,7 @@ const initialState: v.InferOutput<typeof memberSchema> = {
   uid: null,
   card: null,
   lookedUp: false,
+  lapsedCard: null,
 };
 
 const {findCard, refreshCard, registerMember} = cardApi.endpoints;
@@ -34,6 +37,7 @@ export const memberSlice = createSlice({
       uid: payload,
     }),
     signedOut: () => initialState,
+    signInLapsed: ({card}) => ({...initialState, lapsedCard: card}),
   },
   extraReducers: builder => {
     builder.addMatcher(
@@ -66,7 +70,8 @@ export const memberSlice = createSlice({
   },
 });
 
-export const {signedIn, signedOut} = memberSlice.actions;
+export const {signedIn, signedOut, signInLapsed} = memberSlice.actions;
+export const memberLeft = isAnyOf(signedOut, signInLapsed);
 export const {selectCard, selectIsMember, selectMembership} =
   memberSlice.selectors;
 

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import type {PushPrefs} from '../../domain/push';
-import {signedOut} from './memberSlice';
+import {signedOut, signInLapsed} from './memberSlice';
 
 export const pushSchema = v.object({
   /** A token that the server may hold. It outlasts a sign-out until it is released. */
@@ -46,7 +46,9 @@ export const pushSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(signedOut, ({token}) => ({...initialState, token}));
+    builder
+      .addCase(signedOut, ({token}) => ({...initialState, token}))
+      .addCase(signInLapsed, state => ({...state, savedPrefs: null}));
   },
 });
 

@@ -51,6 +51,7 @@ export const en = {
     Miles: 'Miles',
   },
   menu: {
+    name: 'Main menu',
     greeting: 'Hello, {{givenName}}',
     guestGreeting: 'Welcome to Nazuna',
     close: 'Close the menu',
@@ -171,6 +172,8 @@ export const en = {
   card: {
     balance: 'Balance',
     update: 'Update',
+    lapsed: 'You were signed out. This card still works at the till.',
+    remove: 'Remove the card from this phone',
     charge: 'Charge',
     suspended: 'This card is suspended. Please ask at any store.',
     replaced: 'This card has been replaced. Update to switch to the new one.',
@@ -418,7 +421,8 @@ export const en = {
     myStoresFull: 'Remove a store first',
     alreadyCheckedIn: 'Already checked in today',
     checkInLimit: 'You have made today’s three check-ins.',
-    weakSignal: 'The location signal is weak. Try near the entrance.',
+    weakSignal:
+      'The location signal is weak. Turn on precise location, or try near the entrance.',
     tooFar: 'You are too far from the store.',
     storeClosed: 'This store has closed.',
   },

@@ -60,6 +60,7 @@ export const ja: Translated<typeof en> = {
     Miles: 'マイル',
   },
   menu: {
+    name: 'メインメニュー',
     greeting: '{{familyName}}さん、こんにちは',
     guestGreeting: 'なずなへようこそ',
     close: 'メニューを閉じる',
@@ -180,6 +181,8 @@ export const ja: Translated<typeof en> = {
   card: {
     balance: '残高',
     update: '更新',
+    lapsed: 'ログインが切れました。この会員証は引き続きレジで使えます。',
+    remove: 'この端末から会員証を消去',
     charge: 'チャージ',
     suspended: 'このカードは利用停止中です。店舗にお問い合わせください。',
     replaced:
@@ -415,7 +418,8 @@ export const ja: Translated<typeof en> = {
     myStoresFull: '先にマイ店舗を1つ削除してください',
     alreadyCheckedIn: '本日はチェックイン済みです',
     checkInLimit: '本日のチェックイン（3回）は終了しました。',
-    weakSignal: '位置情報の精度が足りません。入口付近でお試しください。',
+    weakSignal:
+      '位置情報の精度が足りません。正確な位置情報をオンにするか、入口付近でお試しください。',
     tooFar: '店舗から離れすぎています。',
     storeClosed: 'この店舗は閉店しました。',
   },

@@ -42,56 +42,58 @@ export function SideMenu(): ReactNode {
   const [signingOut, setSigningOut] = useState(false);
 
   return (
-    <ScrollView
+    <View
+      className="flex-1"
       role="navigation"
-      aria-hidden={!open}
-      bounces={false}
-      contentContainerClassName="grow">
-      <View style={{backgroundColor: brand, paddingTop: top}}>
-        <View className="gap-1 p-6">
-          <Logo size={56} />
-          <AppText kind="title" tone="onBrand">
-            {profile ? t('menu.greeting', profile) : t('menu.guestGreeting')}
-          </AppText>
-          {miles && (
-            <AppText tone="onBrand">
-              {t('miles.count', {count: miles.balance})}
+      aria-label={t('menu.name')}
+      aria-hidden={!open}>
+      <ScrollView bounces={false} contentContainerClassName="grow">
+        <View style={{backgroundColor: brand, paddingTop: top}}>
+          <View className="gap-1 p-6">
+            <Logo size={56} />
+            <AppText kind="title" tone="onBrand">
+              {profile ? t('menu.greeting', profile) : t('menu.guestGreeting')}
             </AppText>
+            {miles && (
+              <AppText tone="onBrand">
+                {t('miles.count', {count: miles.balance})}
+              </AppText>
+            )}
+          </View>
+        </View>
+        <View className="grow p-3">
+          {ROWS.map(row => (
+            <MenuRow
+              key={row}
+              icon={DESTINATION_ICONS[row]}
+              label={t(`screens.${row}`)}
+              onPress={() => openDestination(row)}
+            />
+          ))}
+        </View>
+        <View className="p-3" style={{marginBottom: bottom}}>
+          {membership === 'guest' ? (
+            <MenuRow
+              icon="login"
+              label={t('join.SignIn.action')}
+              onPress={() => navigation.navigate('Main', {screen: 'SignIn'})}
+            />
+          ) : (
+            <MenuRow
+              icon="logout"
+              label={t('account.signOut')}
+              onPress={() => setSigningOut(true)}
+            />
           )}
         </View>
-      </View>
-      <View className="grow p-3">
-        {ROWS.map(row => (
-          <MenuRow
-            key={row}
-            icon={DESTINATION_ICONS[row]}
-            label={t(`screens.${row}`)}
-            onPress={() => openDestination(row)}
-          />
-        ))}
-      </View>
-      <View className="p-3" style={{marginBottom: bottom}}>
-        {membership === 'guest' ? (
-          <MenuRow
-            icon="login"
-            label={t('join.SignIn.action')}
-            onPress={() => navigation.navigate('Main', {screen: 'SignIn'})}
-          />
-        ) : (
-          <MenuRow
-            icon="logout"
-            label={t('account.signOut')}
-            onPress={() => setSigningOut(true)}
+        {signingOut && (
+          <SignOutSheet
+            onConfirm={() => dispatch(signOut())}
+            onClose={() => setSigningOut(false)}
           />
         )}
-      </View>
-      {signingOut && (
-        <SignOutSheet
-          onConfirm={() => dispatch(signOut())}
-          onClose={() => setSigningOut(false)}
-        />
-      )}
-    </ScrollView>
+      </ScrollView>
+    </View>
   );
 }
 

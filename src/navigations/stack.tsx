@@ -68,7 +68,11 @@ export function MainStack(): ReactNode {
       <Stack.Group screenLayout={membersOnly}>
         <Stack.Screen name="Points" component={PointsScreen} />
         <Stack.Screen name="CouponDetail" component={CouponDetailScreen} />
-        <Stack.Screen name="MyStores" component={MyStoresScreen} />
+        <Stack.Screen
+          name="MyStores"
+          component={MyStoresScreen}
+          options={OWN_GESTURES}
+        />
         <Stack.Screen
           name="Scratch"
           component={ScratchScreen}

@@ -11,7 +11,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {TopBar} from '../components/TopBar';
 import {usePalette} from '../context/paletteContext';
+import {useAppSelector} from '../hooks/useRedux';
 import {CardScreen} from '../screens/card/card.screen';
+import {LapsedCardScreen} from '../screens/card/lapsedCard.screen';
 import {CouponsScreen} from '../screens/coupons/coupons.screen';
 import {HomeScreen} from '../screens/home/home.screen';
 import {MilesScreen} from '../screens/miles/miles.screen';
@@ -69,6 +71,9 @@ export function MainTabs(): ReactNode {
   const {t} = useTranslation();
   const {muted} = usePalette();
   const {bottom} = useSafeAreaInsets();
+  const hasLapsedCard = useAppSelector(
+    state => state.member.lapsedCard !== null,
+  );
   return (
     <Tabs.Navigator
       screenOptions={({route: {name}}) => ({
@@ -88,7 +93,11 @@ export function MainTabs(): ReactNode {
         component={CouponsScreen}
         layout={membersOnly}
       />
-      <Tabs.Screen name="Card" component={CardScreen} layout={membersOnly} />
+      {hasLapsedCard ? (
+        <Tabs.Screen name="Card" component={LapsedCardScreen} />
+      ) : (
+        <Tabs.Screen name="Card" component={CardScreen} layout={membersOnly} />
+      )}
       <Tabs.Screen name="Stores" component={StoresScreen} />
       <Tabs.Screen name="Miles" component={MilesScreen} layout={membersOnly} />
     </Tabs.Navigator>

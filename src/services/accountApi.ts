@@ -17,7 +17,6 @@ export const accountApi = nazunaApi.injectEndpoints({
         await signInWithCustomToken(auth, token);
         return null;
       }),
-      invalidatesTags: (_, error) => (error ? [] : ['News', 'Flyers']),
     }),
     deleteAccount: build.mutation<CallReplies['deleteAccount'], void>({
       queryFn: fromServer((_, {call}) => call('deleteAccount', {})),

@@ -24,7 +24,12 @@ export function syncPushDevice(): AppThunk<Promise<void>> {
       await Promise.allSettled([push.unregister()]);
     }
 
-    const address = isMember ? await push.register() : null;
+    const wantsPushes = isMember && (await push.permission()) === 'granted';
+    const address = wantsPushes ? await push.register() : null;
+    if (wantsPushes && !address) {
+      // The system is slow to answer, and the token that the server holds may well be good.
+      return;
+    }
     if (heldToken && heldToken !== address?.token) {
       const {error} = await dispatch(releasePushToken.initiate(heldToken));
       if (error) {

@@ -2,7 +2,7 @@ import {createReducer, type ActionReducerMapBuilder} from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import type {Page} from '../../domain/calls';
 import type {Instant} from '../../domain/time';
-import {signedOut} from '../features/memberSlice';
+import {memberLeft} from '../features/memberSlice';
 import type {Persistable} from './persisted';
 
 export interface SavedCopy<Data> {
@@ -33,7 +33,7 @@ export function savedCopy<Data>(
       syncedAt: v.nullable(v.number()),
     }),
     reducer: createReducer(empty, builder =>
-      addReplies(builder.addCase(signedOut, () => empty)),
+      addReplies(builder.addMatcher(memberLeft, () => empty)),
     ),
   };
 }

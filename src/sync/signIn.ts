@@ -1,6 +1,6 @@
 import type {AppThunk} from '../../store';
 import type {Unsubscribe} from '../device';
-import {signedIn, signedOut} from '../features/memberSlice';
+import {signedIn, signedOut, signInLapsed} from '../features/memberSlice';
 import {nazunaApi} from '../services';
 
 /** Needs no connection. The saved data goes first, since Firebase may still be starting. */
@@ -17,17 +17,21 @@ export function followSignIn(): AppThunk<Unsubscribe> {
   return (dispatch, getState, {firebase}) => {
     let restoring = true;
     return firebase.auth.onAuthStateChanged(user => {
-      // A restored user who is not the saved member is left over, as the
-      // iOS keychain outlives a reinstall.
-      const isNewSignIn = user !== null && !restoring;
+      const wasRestored = restoring;
       restoring = false;
       if ((user?.uid ?? null) === getState().member.uid) {
         return;
       }
-      if (isNewSignIn) {
-        dispatch(signedIn(user.uid));
-      } else {
+      if (!user) {
+        // Firebase also drops its user during an outage, which must not cost the barcode.
+        dispatch(signInLapsed());
+        dispatch(nazunaApi.util.resetApiState());
+      } else if (wasRestored) {
+        // Left over from a sign-out that did not finish.
         dispatch(signOut());
+      } else {
+        dispatch(signedIn(user.uid));
+        dispatch(nazunaApi.util.invalidateTags(['News', 'Flyers']));
       }
     });
   };

@@ -5,6 +5,7 @@ import {Carousel, type CarouselRef} from 'react-native-reanimated-carousel';
 import type {ResumableZoomRefType} from 'react-native-zoom-toolkit';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useRouteParams} from '../../hooks/useRouteParams';
 import {ZoomablePage} from './components/ZoomablePage';
 
@@ -16,6 +17,10 @@ export function FlyerViewerScreen(): ReactNode {
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
   const [current, setCurrent] = useState(0);
   const [zoomed, setZoomed] = useState(false);
+
+  const nameOf = (index: number): string =>
+    t('flyers.pageOf', {page: index + 1, total: pages.length});
+  useAnnouncement(nameOf(current));
 
   function turnTo(index: number): void {
     zoomViews.current[current]?.reset(false);
@@ -49,10 +54,7 @@ export function FlyerViewerScreen(): ReactNode {
                   zoomViews.current[index] = view;
                 }}
                 url={item}
-                label={t('flyers.pageOf', {
-                  page: index + 1,
-                  total: pages.length,
-                })}
+                label={nameOf(index)}
                 frame={frame}
                 zoomed={zoomed}
                 onZoomedChange={setZoomed}
@@ -76,7 +78,7 @@ export function FlyerViewerScreen(): ReactNode {
         />
         <AppText
           kind="row"
-          aria-live="polite"
+
           maxFontSizeMultiplier={
             1.5
           }>{`${current + 1} / ${pages.length}`}</AppText>

@@ -67,7 +67,10 @@ export function StoresScreen(): ReactNode {
                 />
               )}
             {found && (
-              <AppText kind="capitals" tone="muted" aria-live="polite">
+              <AppText
+                kind="capitals"
+                tone="muted"
+                accessibilityLiveRegion="polite">
                 {t('stores.count', {count: found.length})}
                 {fix && ` · ${t('stores.nearestFirst')}`}
               </AppText>

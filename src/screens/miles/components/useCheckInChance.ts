@@ -52,7 +52,18 @@ export function useCheckInChance(checkedInStoreIds: string[]): Chance {
 
   const {lat, lng, accuracy} = fix;
   const metres = metresBetween(fix, store);
-  if (metres > CHECK_IN_RADIUS_METRES) {
+  // A store that is already checked in keeps its button, and the server says so on a tap.
+  const refusal = checkInRefusal({
+    storeId: store.id,
+    metres,
+    accuracy,
+    checkedInStoreIds: [],
+  });
+  const mayBeInRange = metres - accuracy <= CHECK_IN_RADIUS_METRES;
+  if (refusal === 'weakSignal' && mayBeInRange) {
+    return {obstacle: t('failure.weakSignal')};
+  }
+  if (refusal) {
     return {
       obstacle: t('checkIn.tooFar', {
         name: store.name,
@@ -61,12 +72,7 @@ export function useCheckInChance(checkedInStoreIds: string[]): Chance {
       }),
     };
   }
-  if (
-    checkInRefusal({storeId: store.id, metres, accuracy, checkedInStoreIds}) ===
-    'weakSignal'
-  ) {
-    return {obstacle: t('failure.weakSignal')};
-  }
+
   return {
     storeName: store.name,
     input: {storeId: store.id, lat, lng, accuracy},
