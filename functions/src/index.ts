@@ -15,3 +15,8 @@ export {sendPush} from './push/sendPush';
 export * from './staff/importStores';
 export * from './staff/reads';
 export * from './staff/saves';
+export {requestCode} from './signIn/requestCode';
+export {verifyCode} from './signIn/verifyCode';
+export {registerMember} from './members/registerMember';
+export {deleteAccount} from './members/deleteAccount';
+export {refreshCard} from './card/refreshCard';

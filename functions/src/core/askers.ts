@@ -60,5 +60,6 @@ export async function asStaff(request: CallableRequest): Promise<Staff> {
   if (role.get('staff') !== true) {
     refuse<'notStaff'>('notStaff');
   }
-  return {uid, email: request.auth?.token.email ?? uid};
+  const token = request.auth?.token;
+  return {uid, email: (token?.email_verified && token.email) || uid};
 }

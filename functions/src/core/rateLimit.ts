@@ -1,5 +1,5 @@
 import {hash} from 'node:crypto';
-import {FieldValue} from 'firebase-admin/firestore';
+import {FieldValue, type DocumentReference} from 'firebase-admin/firestore';
 import type {Instant} from '../../../domain/time';
 import {db} from './firestore';
 import {toTimestamp} from './records';
@@ -17,6 +17,19 @@ export interface Turn {
   giveBack(): Promise<void>;
 }
 
+function periodEnd(limit: RateLimit, now: Instant): Instant {
+  return (Math.floor(now / limit.per) + 1) * limit.per;
+}
+
+function counterOf(
+  limit: RateLimit,
+  subject: string,
+  now: Instant,
+): DocumentReference {
+  const key = hash('sha256', `${periodEnd(limit, now)} ${subject}`);
+  return db.doc(`rateLimits/${limit.name}_${key}`);
+}
+
 /**
  * Counts one attempt by `subject`, and refuses with `tooManyRequests` past the
  * limit. It counts before it looks, so racing attempts cannot slip through, and
@@ -27,11 +40,8 @@ export async function takeTurn(
   subject: string,
   now: Instant,
 ): Promise<Turn> {
-  const period = Math.floor(now / limit.per);
-  const expiresAt = toTimestamp((period + 1) * limit.per);
-  const counter = db.doc(
-    `rateLimits/${limit.name}_${hash('sha256', `${period} ${subject}`)}`,
-  );
+  const counter = counterOf(limit, subject, now);
+  const expiresAt = toTimestamp(periodEnd(limit, now));
   const add = async (turns: number): Promise<void> => {
     await counter.set(
       {count: FieldValue.increment(turns), expiresAt},
@@ -45,4 +55,12 @@ export async function takeTurn(
     refuse('tooManyRequests');
   }
   return {giveBack: () => add(-1)};
+}
+
+export async function forgetTurns(
+  limit: RateLimit,
+  subject: string,
+  now: Instant,
+): Promise<void> {
+  await counterOf(limit, subject, now).delete();
 }

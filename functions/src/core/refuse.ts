@@ -29,3 +29,7 @@ export function refuse<Reason extends string = Refusal>(
     reason,
   });
 }
+
+export function isRefusal(error: unknown, reason: Refusal): boolean {
+  return error instanceof HttpsError && error.message === reason;
+}
