@@ -1,6 +1,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {setTimeout as pause} from 'node:timers/promises';
+import {readSettings} from '../scripts/readSettings';
 
 const POLL_INTERVAL = 250;
 
@@ -18,7 +19,8 @@ export async function startMetro(ports: {metro: number}): Promise<Metro> {
       require.resolve('expo/bin/cli'),
       'start',
       __dirname,
-      '--localhost',
+      // An iPhone has no `adb reverse`, and comes over the local network.
+      readSettings().DEV_HOST ? '--lan' : '--localhost',
       `--port=${ports.metro}`,
     ],
     {

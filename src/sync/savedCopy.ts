@@ -32,9 +32,10 @@ export function savedCopy<Data>(
       data: v.nullable(schema),
       syncedAt: v.nullable(v.number()),
     }),
-    reducer: createReducer(empty, builder =>
-      addReplies(builder.addMatcher(memberLeft, () => empty)),
-    ),
+    reducer: createReducer(empty, builder => {
+      builder.addMatcher(memberLeft, () => empty);
+      addReplies(builder);
+    }),
   };
 }
 

@@ -1,4 +1,4 @@
-import {valibotResolver} from '@hookform/resolvers/valibot';
+import {standardSchemaResolver} from '@hookform/resolvers/standard-schema';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
@@ -32,7 +32,9 @@ function ProfileForm({profile}: {profile: TypedProfile}): ReactNode {
   const toast = useToast();
   const [save, saving] = useSaveProfileMutation();
   const form = useForm({
-    resolver: valibotResolver(v.object({profile: profileSchema(useToday())})),
+    resolver: standardSchemaResolver(
+      v.object({profile: profileSchema(useToday())}),
+    ),
     // A fresher copy from the server fills only the fields that were not touched.
     values: {profile},
     resetOptions: {keepDirtyValues: true},

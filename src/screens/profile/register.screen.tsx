@@ -1,4 +1,4 @@
-import {valibotResolver} from '@hookform/resolvers/valibot';
+import {standardSchemaResolver} from '@hookform/resolvers/standard-schema';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -51,7 +51,7 @@ export function RegisterScreen(): ReactNode {
     cardNumber: optionalCardNumber,
   });
   const form = useForm({
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: {profile: BLANK_PROFILE, cardNumber: ''},
   });
   useLeaveSignIn('Card');

@@ -1,4 +1,4 @@
-import {valibotResolver} from '@hookform/resolvers/valibot';
+import {standardSchemaResolver} from '@hookform/resolvers/standard-schema';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -22,7 +22,7 @@ interface Props {
 export function CodeStep({email, onChangeEmail}: Props): ReactNode {
   const {t} = useTranslation();
   const form = useForm({
-    resolver: valibotResolver(callInputs.verifyCode),
+    resolver: standardSchemaResolver(callInputs.verifyCode),
     defaultValues: {email, code: ''},
   });
   const [signIn, attempt] = useSignInMutation();

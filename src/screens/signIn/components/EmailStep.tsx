@@ -1,4 +1,4 @@
-import {valibotResolver} from '@hookform/resolvers/valibot';
+import {standardSchemaResolver} from '@hookform/resolvers/standard-schema';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -20,7 +20,7 @@ interface Props {
 export function EmailStep({email, onSent}: Props): ReactNode {
   const {t} = useTranslation();
   const form = useForm({
-    resolver: valibotResolver(callInputs.requestCode),
+    resolver: standardSchemaResolver(callInputs.requestCode),
     defaultValues: {email},
   });
   const [requestCode, request] = useRequestCodeMutation();
