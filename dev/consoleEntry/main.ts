@@ -2,19 +2,14 @@ import {connectAuthEmulator} from 'firebase/auth';
 import {connectFunctionsEmulator} from 'firebase/functions';
 import {mountConsole} from '../../console/src/mount';
 import {connectFirebase} from '../../console/src/server/connection';
+import {LOOPBACK, PROJECT_ID, type Ports} from '../ports';
 
 // dev/console.ts defines this when it starts Vite.
-declare const EMULATORS: {
-  projectId: string;
-  host: string;
-  auth: number;
-  functions: number;
-};
+declare const PORTS: Ports;
 
-const {projectId, host} = EMULATORS;
-const connection = connectFirebase({projectId, apiKey: 'emulator'});
-connectAuthEmulator(connection.auth, `http://${host}:${EMULATORS.auth}`, {
+const connection = connectFirebase({projectId: PROJECT_ID, apiKey: 'emulator'});
+connectAuthEmulator(connection.auth, `http://${LOOPBACK}:${PORTS.auth}`, {
   disableWarnings: true,
 });
-connectFunctionsEmulator(connection.functions, host, EMULATORS.functions);
+connectFunctionsEmulator(connection.functions, LOOPBACK, PORTS.functions);
 mountConsole(connection);

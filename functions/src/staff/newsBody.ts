@@ -9,7 +9,7 @@ const ALLOW_LIST: IOptions = {
       ' ',
     ),
   allowedAttributes: {a: ['href'], img: ['src', 'alt'], ol: ['start']},
-  allowedSchemes: ['https', 'http', 'mailto', 'tel', 'nazuna'],
+  allowedSchemes: ['https', 'http'],
   allowProtocolRelative: false,
   exclusiveFilter: ({tag, attribs}) =>
     tag === 'img' && !isImageUrl(attribs.src ?? ''),
