@@ -20,3 +20,4 @@ export {verifyCode} from './signIn/verifyCode';
 export {registerMember} from './members/registerMember';
 export {deleteAccount} from './members/deleteAccount';
 export {refreshCard} from './card/refreshCard';
+export {till} from './till/till';

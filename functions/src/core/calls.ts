@@ -1,5 +1,4 @@
 import {
-  HttpsError,
   onCall,
   type CallableFunction,
   type CallableOptions,
@@ -15,8 +14,7 @@ import {
 } from '../../../domain/calls';
 import type {Instant} from '../../../domain/time';
 import {asMember, asStaff, asUser, asVisitor, type Staff} from './askers';
-import {logFault} from './faults';
-import {refuse} from './refuse';
+import {asRefusal, refuse} from './refuse';
 
 export interface CallFacts {
   now: Instant;
@@ -69,11 +67,7 @@ function defineCall<Schema extends v.GenericSchema, Asker, Reply>(
         caller: callerOf(request.rawRequest),
       });
     } catch (error) {
-      if (error instanceof HttpsError) {
-        throw error;
-      }
-      logFault('The call', error);
-      return refuse('serverFault');
+      throw asRefusal(error);
     }
   });
 }

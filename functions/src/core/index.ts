@@ -5,5 +5,5 @@ export {logFault} from './faults';
 export {db} from './firestore';
 export {forgetTurns, takeTurn, type RateLimit} from './rateLimit';
 export {toDocument, toRecord, toRecordOrNull, toTimestamp} from './records';
-export {isRefusal, refuse} from './refuse';
+export {asRefusal, isRefusal, refuse} from './refuse';
 export {isLoopback, secureUrl} from './tls';
