@@ -6,6 +6,8 @@ export interface Addresses {
   ports: Ports;
   auth: string;
   firestore: string;
+  /** The root of Firestore's REST API. */
+  documents: string;
   /** A function is at `${functions}/<name>`. */
   functions: string;
   standIns: string;
@@ -18,10 +20,14 @@ export function addressesOf(ports: Ports): Addresses {
     ports,
     auth: origin(ports.auth),
     firestore: origin(ports.firestore),
+    documents: `${origin(ports.firestore)}/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
     functions: `${origin(ports.functions)}/${PROJECT_ID}/${REGION}`,
     standIns: origin(ports.standIns),
   };
 }
+
+/** The bearer token that the emulators take for the server's own. */
+export const EMULATOR_ADMIN = 'owner';
 
 /** Without these, Google's auth library looks for the cloud's metadata server. */
 export const NO_CLOUD_METADATA = {

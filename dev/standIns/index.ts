@@ -75,7 +75,7 @@ export async function startStandIns(
     faults.before('pointService'),
     pointServiceRouter(ledger),
   );
-  app.use('/till', tillRouter(ledger));
+  app.use('/till', tillRouter(ledger, addresses));
   app.use(answerRefusals);
 
   const smtp = mailServer(faults, mail => {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {EMULATOR_ADMIN} from '../../dev/backend/addresses';
 import {postJson} from '../../dev/backend/client';
 import type {Profile} from '../../domain/profile';
 import {backend, client} from './backend';
@@ -30,11 +31,10 @@ export function makeMember(profile: Partial<Profile> = {}, email = newEmail()) {
 
 export async function makeStaff(email = newEmail()) {
   const login = await signIn(email);
-  // The emulator takes the bearer token `owner` for the server.
   await postJson(
-    `${backend.firestore}/v1/projects/${backend.projectId}/databases/(default)/documents/roles?documentId=${login.uid}`,
+    `${backend.documents}/roles?documentId=${login.uid}`,
     {fields: {userId: {stringValue: login.uid}, staff: {booleanValue: true}}},
-    'owner',
+    EMULATOR_ADMIN,
   );
   return login;
 }

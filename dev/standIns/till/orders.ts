@@ -1,12 +1,13 @@
 import * as v from 'valibot';
-import {cardNumberSchema, idSchema} from '../../../domain/fields';
-import {plainWidth} from '../../../domain/text';
+import {idSchema} from '../../../domain/fields';
+import {compactNumber, plainWidth} from '../../../domain/text';
 import type {AccountCard} from '../points/account';
 import type {Ledger} from '../points/ledger';
 
-export const cardNumber = v.message(
-  cardNumberSchema,
-  'A card number has 16 digits.',
+const cardNumber = v.pipe(
+  v.string(),
+  v.transform(compactNumber),
+  v.regex(/^\d{16}$/, 'A card number has 16 digits.'),
 );
 
 const amount = v.message(
