@@ -1,4 +1,4 @@
-import {Router} from 'express';
+import express, {type Router} from 'express';
 import * as v from 'valibot';
 import {pushTargetSchema, type PushTarget} from '../../domain/push';
 
@@ -50,40 +50,44 @@ function errorFor(
 /** Speaks gorush's `POST /api/push`, and holds each message until `GET /pushes/<token>` takes it. */
 export function pushGateway(bearerToken: string): Router {
   const waiting = new Map<string, Message[]>();
-  const router = Router();
+  const router = express.Router();
 
-  router.post('/api/push', (request, response) => {
-    if (request.get('authorization') !== `Bearer ${bearerToken}`) {
-      response.status(401).json({code: 401, message: 'Wrong bearer token'});
-      return;
-    }
-    const parsed = v.safeParse(requestSchema, request.body);
-    if (!parsed.success) {
-      response
-        .status(400)
-        .json({code: 400, message: v.summarize(parsed.issues)});
-      return;
-    }
+  router.post(
+    '/api/push',
+    express.json({limit: '1mb'}),
+    (request, response) => {
+      if (request.get('authorization') !== `Bearer ${bearerToken}`) {
+        response.status(401).json({code: 401, message: 'Wrong bearer token'});
+        return;
+      }
+      const parsed = v.safeParse(requestSchema, request.body);
+      if (!parsed.success) {
+        response
+          .status(400)
+          .json({code: 400, message: v.summarize(parsed.issues)});
+        return;
+      }
 
-    let counts = 0;
-    const logs = [];
-    for (const notification of parsed.output.notifications) {
-      const {tokens, title, message: body, data} = notification;
-      counts += tokens.length;
-      for (const token of tokens) {
-        const error = errorFor(notification, token);
-        if (error) {
-          logs.push({type: 'failed-push', token, error});
-        } else {
-          waiting.set(token, [
-            ...(waiting.get(token) ?? []),
-            {title, body, data},
-          ]);
+      let counts = 0;
+      const logs = [];
+      for (const notification of parsed.output.notifications) {
+        const {tokens, title, message: body, data} = notification;
+        counts += tokens.length;
+        for (const token of tokens) {
+          const error = errorFor(notification, token);
+          if (error) {
+            logs.push({type: 'failed-push', token, error});
+          } else {
+            waiting.set(token, [
+              ...(waiting.get(token) ?? []),
+              {title, body, data},
+            ]);
+          }
         }
       }
-    }
-    response.json({success: 'ok', counts, logs});
-  });
+      response.json({success: 'ok', counts, logs});
+    },
+  );
 
   router.get('/pushes/:token', ({params: {token}}, response) => {
     response.set('cache-control', 'no-store').json(waiting.get(token) ?? []);
