@@ -11,3 +11,12 @@ export async function documentsOf(collection: string, uid: string) {
     .get();
   return found.docs.map(document => document.data());
 }
+
+/** Every document's path and fields as one text, to search for what must not be stored. */
+export async function everythingStored() {
+  const collections = await db.listCollections();
+  const contents = await Promise.all(collections.map(each => each.get()));
+  return JSON.stringify(
+    contents.flatMap(({docs}) => docs.map(doc => [doc.ref.path, doc.data()])),
+  );
+}
