@@ -6,7 +6,7 @@ import {
   Typography,
 } from '@mui/material';
 import {useMemo, useState, type ReactElement} from 'react';
-import {useInput, useTranslate} from 'react-admin';
+import {InputHelperText, useInput, useTranslate} from 'react-admin';
 import type {Row} from '../../../domain/staff/records';
 import {LocalTable} from '../components/PagedTable';
 import {Pills} from '../components/Pills';
@@ -75,7 +75,9 @@ export function StoresInput(): ReactElement {
         <Pills values={VIEWS} selected={view} onSelect={setView} />
       </Stack>
       {fieldState.error?.message && (
-        <FormHelperText error>{t(fieldState.error.message)}</FormHelperText>
+        <FormHelperText error>
+          <InputHelperText error={fieldState.error.message} />
+        </FormHelperText>
       )}
       <LocalTable key={JSON.stringify([filter, view])} rows={shown} perPage={8}>
         <StoreColumns

@@ -6,7 +6,7 @@ import PushIcon from '@mui/icons-material/NotificationsOutlined';
 import StoreIcon from '@mui/icons-material/StorefrontOutlined';
 import ImportIcon from '@mui/icons-material/UploadFileOutlined';
 import {Alert} from '@mui/material';
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {
   AppBar,
   Layout,
@@ -16,6 +16,7 @@ import {
   useIsOffline,
   useTranslate,
 } from 'react-admin';
+import {useLocation} from 'react-router-dom';
 import {LanguageButton} from './LanguageButton';
 import {Wordmark} from './Wordmark';
 
@@ -80,6 +81,12 @@ function SideMenu(): ReactElement {
 export function ConsoleLayout({children}: {children: ReactNode}): ReactElement {
   const t = useTranslate();
   const isOffline = useIsOffline();
+  const {pathname} = useLocation();
+
+  useEffect(() => {
+    window.scrollTo(0, 0);
+  }, [pathname]);
+
   return (
     <Layout
       appBar={Header}

@@ -76,7 +76,16 @@ function makeTheme(mode: 'light' | 'dark'): RaThemeOptions {
       overline: {...CAPITALS, lineHeight: 1.6},
     },
     components: {
-      MuiCssBaseline: {styleOverrides: {':root': {colorScheme: mode}}},
+      MuiCssBaseline: {
+        // The padding keeps a focused field clear of the header and the save bar.
+        styleOverrides: {':root': {colorScheme: mode, scrollPaddingBlock: 96}},
+      },
+      MuiFormHelperText: {styleOverrides: {root: {marginBottom: 4}}},
+      MuiInputBase: {
+        styleOverrides: {
+          input: {'&::placeholder': {color: colours.muted, opacity: 1}},
+        },
+      },
       MuiTypography: {
         defaultProps: {variantMapping: {h3: 'p', subtitle2: 'p'}},
       },

@@ -10,6 +10,7 @@ import type {
 } from 'react-admin';
 import {MAX_LISTED} from '../../../domain/staff/calls';
 import type {Collection} from '../../../domain/staff/records';
+import {SECOND} from '../../../domain/time';
 import type {Call} from './calls';
 import {rowsQuery} from './queries';
 import {filterRows, type Filterable} from './rowFilter';
@@ -59,11 +60,18 @@ export function makeDataProvider(
   call: Call,
   queryClient: QueryClient,
 ): DataProvider {
+  const pushesQuery = {
+    queryKey: ['pushes', 'rows'],
+    queryFn: async () => (await call('listPushes', {})).pushes,
+    // Long enough for the keystrokes of a search, and short enough to follow a sending.
+    staleTime: 5 * SECOND,
+  };
+
   return {
     async getList(resource, params) {
       const rows =
         resource === 'pushes'
-          ? (await call('listPushes', {})).pushes
+          ? await queryClient.fetchQuery(pushesQuery)
           : await queryClient.fetchQuery(
               rowsQuery(call, resource as Collection),
             );

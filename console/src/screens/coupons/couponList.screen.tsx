@@ -1,8 +1,9 @@
-import {Skeleton, Typography} from '@mui/material';
+import {Skeleton} from '@mui/material';
 import type {ReactElement} from 'react';
 import {DataTable, useReference, useTranslate} from 'react-admin';
 import type {CouponUse} from '../../../../domain/staff/calls';
 import {CONTENT_STATUSES, type Row} from '../../../../domain/staff/records';
+import {Period} from '../../components/Period';
 import {Picture} from '../../components/Picture';
 import {RecordList} from '../../components/RecordList';
 import {TwoLines} from '../../components/TwoLines';
@@ -68,12 +69,10 @@ export function CouponList(): ReactElement {
         source="startsAt"
         label="app.period"
         render={coupon => (
-          <>
-            {wording.time(coupon.startsAt)}
-            <Typography variant="body2" color="textSecondary">
-              – {wording.time(coupon.endsAt)}
-            </Typography>
-          </>
+          <Period
+            from={wording.time(coupon.startsAt)}
+            to={wording.time(coupon.endsAt)}
+          />
         )}
       />
       <Column

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {DataTable, useTranslate} from 'react-admin';
 import {CONTENT_STATUSES, type Row} from '../../../../domain/staff/records';
+import {Period} from '../../components/Period';
 import {Picture} from '../../components/Picture';
 import {RecordList} from '../../components/RecordList';
 import {TwoLines} from '../../components/TwoLines';
@@ -30,9 +31,12 @@ export function FlyerList(): ReactElement {
       <Column
         source="validFrom"
         label="app.period"
-        render={flyer =>
-          `${wording.day(flyer.validFrom)} – ${wording.day(flyer.validTo)}`
-        }
+        render={flyer => (
+          <Period
+            from={wording.day(flyer.validFrom)}
+            to={wording.day(flyer.validTo)}
+          />
+        )}
       />
       <DataTable.NumberCol source="storeCount" label="resources.stores.name" />
     </RecordList>

@@ -27,7 +27,7 @@ export function StoreForm(): ReactElement {
         <SideBySide>
           <TextInput
             source="id"
-            readOnly={isStored}
+            slotProps={{htmlInput: {readOnly: isStored}}}
             helperText="resources.stores.idHint"
           />
           <SelectInput
