@@ -138,7 +138,7 @@ service cloud.firestore {
 
       function isPushDevice(data) {
         return hasExactly(data, ['userId', 'token', 'platform', 'prefsCoupon', 'prefsNews'])
-          && isText(data.token, 512)
+          && data.token.matches('[!-~]{1,512}')
           && id == data.userId + '_' + data.token
           && data.platform in ['ios', 'android']
           && data.prefsCoupon is bool

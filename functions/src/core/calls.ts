@@ -34,15 +34,25 @@ type DefineShopperCall<Asker> = <Name extends CallName>(
   options?: CallableOptions,
 ) => Callable<CallReplies[Name]>;
 
+/** JSON can carry half of an emoji, which Firestore cannot store. */
+function holdsBrokenText(value: unknown): boolean {
+  return typeof value === 'string'
+    ? /\p{Surrogate}/u.test(value)
+    : Object.values(value ?? {}).some(holdsBrokenText);
+}
+
 /** Refuses with `invalidInput`, and names the first wrong field in `details.field`. */
 export function parseInput<Schema extends v.GenericSchema>(
   schema: Schema,
   input: unknown,
 ): v.InferOutput<Schema> {
   const parsed = v.safeParse(schema, input, {abortEarly: true});
-  return parsed.success
-    ? parsed.output
-    : refuse('invalidInput', {field: v.getDotPath(parsed.issues[0])});
+  if (!parsed.success) {
+    refuse('invalidInput', {field: v.getDotPath(parsed.issues[0])});
+  }
+  return holdsBrokenText(parsed.output)
+    ? refuse('invalidInput')
+    : parsed.output;
 }
 
 function callerOf(request: Request): string {
