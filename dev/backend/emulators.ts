@@ -55,6 +55,8 @@ export function startEmulators(
         FIREBASE_REALTIME_URL: addresses.standIns,
         // Each call that runs alongside another takes a process of its own.
         FUNCTIONS_EMULATOR_PARALLEL: '5',
+        // Lists the functions through a file. Its default, a server, outlives a stop during a reload.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: folder,
         // In seconds. The default of ten is too short on a busy computer.
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       },
