@@ -105,6 +105,14 @@ test('an older reply does not overwrite a newer one', async () => {
   expect((await saved.get()).get('balanceYen')).toBe(5000);
 });
 
+test("a reply about another member's card is not shown", async () => {
+  const theirs = (await makeMember()).card.cardNumber;
+  await db.doc(`users/${member.uid}`).update({cardNumber: theirs});
+  await db.doc(`cards/${theirs}`).update({userId: member.uid});
+
+  expect(await refusalOf(refresh())).toBe('pointServiceUnavailable');
+});
+
 test('a suspended card comes back as suspended', async () => {
   await till({action: 'suspend', cardNumber});
 

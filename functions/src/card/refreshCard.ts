@@ -18,7 +18,13 @@ import {
 export const ENTRIES_PER_PAGE = 400;
 /** No page is begun after this long. The next refresh takes up the rest. */
 const PAGING_TIME = 4 * SECOND;
-const LOST_THE_RACE = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
+
+// Not a constant list, because reading `GrpcStatus` loads all of gRPC.
+function lostTheRace({code}: {code?: number}): boolean {
+  return (
+    code === GrpcStatus.FAILED_PRECONDITION || code === GrpcStatus.NOT_FOUND
+  );
+}
 
 /** Writes nothing, and returns false, if the saved card has changed since it was read. */
 async function save(
@@ -44,8 +50,7 @@ async function save(
   await addPointEntries(batch, userId, statement);
   return batch.commit().then(
     () => true,
-    error =>
-      LOST_THE_RACE.includes(error.code) ? false : Promise.reject(error),
+    error => (lostTheRace(error) ? false : Promise.reject(error)),
   );
 }
 
@@ -55,7 +60,7 @@ async function syncPage({
 }: Member): Promise<{card: SavedCard; upToDate: boolean}> {
   const snapshot = await readCurrentCard(uid, cardNumber);
   const earlier = toRecord<SavedCard>(snapshot);
-  const statement = await fetchStatement(earlier.cardNumber, {
+  const statement = await fetchStatement(uid, earlier.cardNumber, {
     after: earlier.lastSequence,
     limit: ENTRIES_PER_PAGE,
   });

@@ -133,8 +133,19 @@ export async function unlinkCard(
 
 /** For a replaced number, this is the statement of the card that replaced it. */
 export function fetchStatement(
+  memberId: string,
   cardNumber: string,
   entries: {after: number; limit: number},
 ): Promise<Statement> {
-  return ask('/statement', {cardNumber, ...entries}, statementSchema);
+  const notAnothersSchema = v.pipe(
+    statementSchema,
+    v.check(({card}) => card.memberId === memberId || card.memberId === null),
+  );
+  return ask('/statement', {cardNumber, ...entries}, notAnothersSchema);
+}
+
+/** For a replaced number, this is the card that replaced it. */
+export async function lookUpCard(cardNumber: string): Promise<ServiceCard> {
+  const body = {cardNumber, after: 0, limit: 0};
+  return (await ask('/statement', body, statementSchema)).card;
 }

@@ -12,7 +12,7 @@ import {
 } from '../core';
 
 // A card holds money, so neither its number nor its holder's details may be guessed at length.
-export const FAILED_LINKS = {
+const FAILED_LINKS = {
   perAccount: {name: 'linksPerAccount', max: 5, per: HOUR},
   perCaller: {name: 'linksPerCaller', max: 50, per: HOUR},
   perCard: {name: 'linksPerCard', max: 20, per: DAY},

@@ -22,7 +22,7 @@ import {
 } from './codes';
 
 /** Generous, because a phone network puts many people behind one address. */
-export const CODES_PER_CALLER: RateLimit = {
+const CODES_PER_CALLER: RateLimit = {
   name: 'codesPerCaller',
   max: 500,
   per: HOUR,

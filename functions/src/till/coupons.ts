@@ -1,6 +1,6 @@
 import {isValidAtStore, type Coupon} from '../../../domain/coupons';
 import {DAY, type Instant} from '../../../domain/time';
-import {fetchStatement} from '../clients/pointService';
+import {lookUpCard} from '../clients/pointService';
 import {db, toDocument, toRecord} from '../core';
 import {findOffers} from '../coupons/listCoupons';
 import {readOffers, type Offer} from '../coupons/offers';
@@ -30,7 +30,7 @@ interface Sale {
 
 /** Asks the point service, because our copy of a card is only as fresh as its phone's last refresh. */
 async function memberWithCard(cardNumber: string): Promise<string> {
-  const {card} = await fetchStatement(cardNumber, {after: 0, limit: 0});
+  const card = await lookUpCard(cardNumber);
   if (card.cardNumber !== cardNumber) {
     refuseTill('cardReplaced');
   }
