@@ -2,9 +2,7 @@
 import {execFileSync, spawnSync} from 'node:child_process';
 import which from 'which';
 import {DEV_PORTS} from './ports';
-
-const {auth, firestore, functions, standIns, metro} = DEV_PORTS;
-const PHONE_PORTS = [auth, firestore, functions, standIns, metro];
+import {PHONE_PORTS} from './relay';
 
 function stop(reason: string): never {
   console.error(reason);
@@ -25,7 +23,7 @@ if (!serials) {
 }
 
 for (const serial of serials) {
-  for (const port of PHONE_PORTS) {
+  for (const port of [...PHONE_PORTS, DEV_PORTS.metro]) {
     adb('-s', serial, 'reverse', `tcp:${port}`, `tcp:${port}`);
   }
 }

@@ -1,9 +1,11 @@
 // `npm run dev`: starts everything that Nazuna needs on this computer.
 import path from 'node:path';
+import {readSettings} from '../scripts/readSettings';
 import {startBackend, type Backend} from './backend';
 import {startConsole} from './console';
 import {startMetro} from './metro';
 import {DEV_PORTS, LOOPBACK} from './ports';
+import {PHONE_PORTS, relay} from './relay';
 import {seedSampleData, TEST_LOGINS} from './sampleData';
 
 interface Part {
@@ -74,6 +76,11 @@ async function start(): Promise<void> {
   );
   if (phase === 'stopping') {
     return;
+  }
+
+  const {DEV_HOST} = readSettings();
+  if (DEV_HOST) {
+    await Promise.all(PHONE_PORTS.map(port => relay(DEV_HOST, port)));
   }
 
   const [metro] = await Promise.all([
