@@ -5,32 +5,48 @@ import {
   type Reader,
 } from '../../../domain/news';
 import {japanDate, type Instant} from '../../../domain/time';
-import {db, openCall, refuse, toRecordOrNull, toTimestamp} from '../core';
+import {db, refuse, toRecordOrNull, toTimestamp} from '../core';
+import {asVisitor} from '../core/askers';
+import {shopperCallFor} from '../core/calls';
 import {fullPage} from './fullPage';
 
 const PAGE_SIZE = 10;
 
-export const listNews = openCall('listNews', async ({cursor}, {uid, now}) => {
-  const reader = await readReader(uid);
-  const collection = db.collection('news');
-  const page = await fullPage<News>({
-    collection,
-    query: collection
-      .where('publishedAt', '<=', toTimestamp(now))
-      .orderBy('publishedAt', 'desc'),
-    pageSize: PAGE_SIZE,
-    cursor,
-    shows: news => isShownTo(news, reader, now),
-  });
-  return {...page, items: page.items.map(toNewsItem)};
+/** An open call that reads the profile alongside the account. Whoever has none reads as a guest. */
+const readerCall = shopperCallFor(async request => {
+  const [, profile] = await Promise.all([
+    asVisitor(request),
+    request.auth && db.doc(`profiles/${request.auth.uid}`).get(),
+  ]);
+  return {reader: profile ? toRecordOrNull<Reader>(profile) : null};
 });
 
-export const getNews = openCall('getNews', async ({newsId}, {uid, now}) => {
-  const [reader, news] = await Promise.all([readReader(uid), readNews(newsId)]);
-  return news && isShownTo(news, reader, now)
-    ? toNewsItem(news)
-    : refuse('notFound');
-});
+export const listNews = readerCall(
+  'listNews',
+  async ({cursor}, {reader, now}) => {
+    const collection = db.collection('news');
+    const page = await fullPage<News>({
+      collection,
+      query: collection
+        .where('publishedAt', '<=', toTimestamp(now))
+        .orderBy('publishedAt', 'desc'),
+      pageSize: PAGE_SIZE,
+      cursor,
+      shows: news => isShownTo(news, reader, now),
+    });
+    return {...page, items: page.items.map(toNewsItem)};
+  },
+);
+
+export const getNews = readerCall(
+  'getNews',
+  async ({newsId}, {reader, now}) => {
+    const news = await readNews(newsId);
+    return news && isShownTo(news, reader, now)
+      ? toNewsItem(news)
+      : refuse('notFound');
+  },
+);
 
 export async function readNews(id: string): Promise<News | null> {
   return toRecordOrNull<News>(await db.doc(`news/${id}`).get());
@@ -42,13 +58,6 @@ export function isPublished(news: News, now: Instant): boolean {
 
 function isShownTo(news: News, reader: Reader | null, now: Instant): boolean {
   return isPublished(news, now) && isAimedAt(news, reader, japanDate(now));
-}
-
-/** Someone who has signed in but not registered reads as a guest. */
-async function readReader(uid: string | null): Promise<Reader | null> {
-  return uid
-    ? toRecordOrNull<Reader>(await db.doc(`profiles/${uid}`).get())
-    : null;
 }
 
 function toNewsItem(news: News): NewsItem {

@@ -2,7 +2,9 @@ import type {DocumentSnapshot, Query} from 'firebase-admin/firestore';
 import type {Coupon} from '../../../domain/coupons';
 import {DAY, type Instant} from '../../../domain/time';
 import {readMyStoreIds} from '../content/myStores';
-import {db, memberCall, toRecord, toTimestamp} from '../core';
+import {db, toRecord, toTimestamp} from '../core';
+import {asMember, signedInUid} from '../core/askers';
+import {shopperCallFor} from '../core/calls';
 import {
   isOpenTo,
   liveRefusal,
@@ -16,11 +18,19 @@ const LISTED_AFTER_END = 7 * DAY;
 /** Firestore's limit on the values of an `in` filter. */
 const IDS_PER_QUERY = 30;
 
+/** A member's call that reads their stores alongside their account, which saves a round trip. */
+const callWithMyStores = shopperCallFor(async request => {
+  const [myStoreIds, member] = await Promise.all([
+    readMyStoreIds(signedInUid(request)),
+    asMember(request),
+  ]);
+  return {...member, myStoreIds};
+});
+
 /** The list is always one page, because the phone counts and filters it. */
-export const listCoupons = memberCall(
+export const listCoupons = callWithMyStores(
   'listCoupons',
-  async (_input, {uid, now}) => {
-    const myStoreIds = await readMyStoreIds(uid);
+  async (_input, {uid, myStoreIds, now}) => {
     const items = (await findOffers(uid, myStoreIds, now))
       .filter(offer => isOpenTo(offer, myStoreIds) && isListed(offer, now))
       .sort(newestFirstThenEnded(now))
