@@ -114,7 +114,7 @@ test('a fault names its row, its column and its cause', () => {
   ).toMatchObject([
     {
       number: 4,
-      faults: [{field: 'lat', problem: 'outsideJapan', value: '35.18'}],
+      faults: [{field: 'lat', problem: 'outsideJapan', value: '35.18, 129.08'}],
     },
   ]);
 });

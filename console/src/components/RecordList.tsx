@@ -40,7 +40,9 @@ export function RecordList({
       sort={sort}
       perPage={ROWS_PER_PAGE}
       disableSyncWithLocation
-      storeKey={false}>
+      storeKey={false}
+      // The page shows a failure itself, so react-admin need not add a notice.
+      queryOptions={{onError() {}}}>
       <ListPage {...page} />
     </ListBase>
   );

@@ -29,9 +29,10 @@ export function FormBody({
   children,
 }: Props): ReactElement {
   const t = useTranslate();
-  const {isDirty, errors} = useFormState();
+  const {dirtyFields, errors} = useFormState();
   const hasProblems = Object.keys(errors).length > 0;
-  useLeaveGuard(isDirty);
+  // `isDirty` also turns true when an input only fills in its own default.
+  useLeaveGuard(Object.keys(dirtyFields).length > 0);
   return (
     <Stack onKeyDown={keepEnterFromSaving} sx={{gap: 2.5}}>
       {children}

@@ -47,6 +47,12 @@ export function tint(colour: string): string {
 
 function makeTheme(mode: 'light' | 'dark'): RaThemeOptions {
   const colours = COLOURS[mode];
+  const alertColours = {
+    info: colours.accent,
+    success: colours.success,
+    warning: colours.warning,
+    error: colours.danger,
+  };
   const filled = {backgroundColor: BRAND_FILL, color: ON_BRAND};
   return {
     palette: {
@@ -123,7 +129,18 @@ function makeTheme(mode: 'light' | 'dark'): RaThemeOptions {
         styleOverrides: {notchedOutline: {borderColor: FIELD_OUTLINE}},
       },
       MuiAlert: {
-        styleOverrides: {root: {alignItems: 'center'}, action: {paddingTop: 0}},
+        styleOverrides: {
+          root: {
+            alignItems: 'center',
+            variants: Object.entries(alertColours).map(
+              ([severity, colour]) => ({
+                props: {severity, variant: 'standard'},
+                style: {backgroundColor: tint(colour), color: colours.text},
+              }),
+            ),
+          },
+          action: {paddingTop: 0},
+        },
       },
       MuiLinearProgress: {
         styleOverrides: {root: {height: 10, borderRadius: 5}},

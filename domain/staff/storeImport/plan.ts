@@ -61,7 +61,10 @@ function planRow(
         ([field, problem]) => ({
           field,
           problem,
-          value: values[field as keyof Store]?.toString(),
+          value:
+            problem === 'outsideJapan'
+              ? [values.lat, values.lng].join(', ')
+              : values[field as keyof Store]?.toString(),
         }),
       ),
     );

@@ -62,6 +62,14 @@ test('typed text outlasts a refresh, and a leaving that is called off', async ()
   expect(await titlesOnPhones()).toEqual(['Unsaved']);
 });
 
+test('an untouched form is left without a question', async () => {
+  const page = await open('news/create');
+  await field(page, 'Body').waitFor();
+  await page.getByRole('link', {name: 'Cancel'}).click();
+
+  expect(await shownText(page, 'No news yet')).toContain('New news item');
+});
+
 test('a copy is saved beside its original', async () => {
   await addNews({title: 'January'});
   const page = await open('news');

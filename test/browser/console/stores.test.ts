@@ -4,6 +4,7 @@ import {db} from '../../support/admin';
 import {
   choose,
   fill,
+  loseNextReply,
   press,
   runConsoleAsEditor,
   save,
@@ -26,13 +27,11 @@ async function storesOnPhones() {
 
 async function preview(text: string) {
   const page = await open('import');
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'stores.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(text),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'stores.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
   await choose(page, 'Brand', 'Suzuna Pharmacy');
   return page;
 }
@@ -83,6 +82,15 @@ test('the same file has nothing to import the second time', async () => {
   expect(
     await page.getByRole('button', {name: 'Nothing to import'}).isDisabled(),
   ).toBe(true);
+});
+
+test('an import whose reply is lost says so, and shows what is left', async () => {
+  const page = await preview(FILE);
+  await loseNextReply(page, 'importStores');
+  await press(page, 'Import 1 store');
+  await shownText(page, 'The import stopped');
+
+  expect(await shownText(page, /^New \d/)).toBe('New 0');
 });
 
 test('every column of the template is imported', async () => {

@@ -110,6 +110,7 @@ export const resources = {
       hoursText: 'Opening hours',
       lat: 'Latitude',
       lng: 'Longitude',
+      position: 'Coordinates',
       hasPharmacy: 'Has pharmacy',
       active: 'Active',
     },

@@ -113,6 +113,7 @@ export const resources: typeof en.resources = {
       hoursText: '営業時間',
       lat: '緯度',
       lng: '経度',
+      position: '緯度・経度',
       hasPharmacy: '調剤併設',
       active: '営業中',
     },

@@ -23,14 +23,14 @@ function UseCounts({couponId}: {couponId: string}): ReactElement {
   }
   return (
     <>
-      <div>
+      <Typography variant="body2" noWrap>
         {t('resources.coupons.acquired', {
           count: counts.acquired.toLocaleString(),
         })}
-      </div>
-      <div>
+      </Typography>
+      <Typography variant="body2" noWrap>
         {t('resources.coupons.used', {count: counts.used.toLocaleString()})}
-      </div>
+      </Typography>
     </>
   );
 }

@@ -46,6 +46,7 @@ export default function BodyInput(): ReactElement {
       sx={{
         '&& .RaRichTextInput-editorContent .ProseMirror': {
           minHeight: 200,
+          fontWeight: 400,
           p: 2,
           borderColor: FIELD_OUTLINE,
           bgcolor: 'transparent',

@@ -9,6 +9,7 @@ import {useWording} from '../../locales/useWording';
 
 // News has no end: it stays until it is withdrawn.
 const STATUSES = ['scheduled', 'live', 'withdrawn'];
+const ONE_LINE = {whiteSpace: 'nowrap'};
 const Column = DataTable.Col<Row<'news'>>;
 
 export function NewsList(): ReactElement {
@@ -30,6 +31,7 @@ export function NewsList(): ReactElement {
       />
       <Column
         label="resources.news.audience"
+        sx={ONE_LINE}
         render={news =>
           t(
             isTargeted(news)
@@ -40,6 +42,7 @@ export function NewsList(): ReactElement {
       />
       <Column
         source="publishedAt"
+        sx={ONE_LINE}
         render={news => wording.time(news.publishedAt)}
       />
     </RecordList>

@@ -44,7 +44,7 @@ export function RowDetails({row}: {row: PlannedRow}): ReactElement {
     return t(
       value ? 'storeImport.faults.cell' : 'storeImport.faults.blankCell',
       {
-        label: labelOf(field),
+        label: labelOf(problem === 'outsideJapan' ? 'position' : field),
         value,
         cause: t(
           canBeFilledIn ? 'storeImport.faults.fillIn' : `problems.${problem}`,
@@ -71,7 +71,7 @@ export function RowDetails({row}: {row: PlannedRow}): ReactElement {
     <Typography
       variant="body2"
       color={row.outcome === 'faulty' ? 'error' : 'textSecondary'}
-      sx={{whiteSpace: 'pre-line', overflowWrap: 'anywhere'}}>
+      sx={{minWidth: 240, whiteSpace: 'pre-line', overflowWrap: 'anywhere'}}>
       {lines().join('\n')}
     </Typography>
   );
