@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
+import {STAND_IN_SECRET} from '../../dev/standIns/secrets';
 import {MINUTE} from '../../domain/time';
+import {deliverPush} from '../../functions/src/push/deliverPush';
 import {db, toDocument} from '../support/admin';
-import {call, setFaults} from '../support/backend';
+import {backend, call, setFaults} from '../support/backend';
 import {addNews, edit, empty} from '../support/content';
 import {makeStaff} from '../support/people';
 import {
@@ -98,17 +100,15 @@ describe('a push whose sender has finished one of two devices', () => {
     [finished, waiting] = await addDevices([{userId: 'a'}, {userId: 'b'}]);
     const {pushId, ...message} = input;
     path = `pushes/${pushId}`;
-    await db
-      .doc(path)
-      .set(
-        toDocument({
-          ...message,
-          status: 'sending',
-          counts: {sent: 1, skipped: 0, dead: 0, failed: 0},
-          cursor: `a_${finished}`,
-          updatedAt: Date.now(),
-        }),
-      );
+    await db.doc(path).set(
+      toDocument({
+        ...message,
+        status: 'sending',
+        counts: {sent: 1, skipped: 0, dead: 0, failed: 0},
+        cursor: `a_${finished}`,
+        updatedAt: Date.now(),
+      }),
+    );
   });
   const crash = () => edit(path, {updatedAt: Date.now() - 3 * MINUTE});
 
@@ -133,6 +133,19 @@ describe('a push whose sender has finished one of two devices', () => {
     await call('sendPush', input, staff);
 
     expect((await db.doc(path).get()).data()).toEqual(before);
+  });
+
+  test('goes on by itself when Google repeats the event, which the emulator never does', async () => {
+    Object.assign(process.env, {
+      PUSH_GATEWAY_URL: backend.standIns,
+      PUSH_GATEWAY_TOKEN: STAND_IN_SECRET,
+    });
+    const asQueued = {ref: db.doc(path), get: () => 'queued'};
+    await crash();
+
+    await deliverPush.run({data: {after: asQueued}});
+
+    expect(await takeMessages(waiting)).toHaveLength(1);
   });
 
   test('stops at the next page when its item is withdrawn', async () => {
