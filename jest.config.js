@@ -26,10 +26,14 @@ const UNCOMPILED = [
   '@?expo',
   '@?firebase',
   '@reduxjs',
+  'gaxios',
+  'google-gax',
   'immer',
   'nativewind',
   'p-timeout',
   'react-redux',
+  'teeny-request',
+  'uuid',
 ];
 
 const phone = {
@@ -56,6 +60,11 @@ module.exports = {
     project('server', ['functions', 'rules'], {...node, ...backend}),
     project('browser', ['browser'], {...node, ...backend}),
     project('device', ['device'], phone),
-    project('app', ['app', 'acceptance'], {...phone, ...backend}),
+    project('app', ['app', 'acceptance'], {
+      ...phone,
+      ...backend,
+      setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.ts'],
+      moduleNameMapper: {'\\.css$': '<rootDir>/test/support/app/noStyles.js'},
+    }),
   ],
 };

@@ -99,6 +99,7 @@ export interface CallReplies {
   getNews: NewsItem;
   listFlyers: Page<FlyerItem> & ServerTime;
 
+  /** Always one page, because the filter tabs and the card screen count them all. */
   listCoupons: Page<MemberCoupon> & ServerTime;
   unlockCoupon: {coupon: MemberCoupon};
   /** `miles` is null unless the coupon is a reward. */

@@ -1,5 +1,5 @@
 import {useDrawerStatus} from '@react-navigation/drawer';
-import {useNavigation} from '@react-navigation/native';
+import {DrawerActions, useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, TouchableOpacity, View} from 'react-native';
@@ -106,10 +106,14 @@ function MenuRow({
   label: string;
   onPress(): void;
 }): ReactNode {
+  const navigation = useNavigation();
   return (
     <TouchableOpacity
       accessibilityRole="button"
-      onPress={onPress}
+      onPress={() => {
+        navigation.dispatch(DrawerActions.closeDrawer());
+        onPress();
+      }}
       className="min-h-14 flex-row items-center gap-4 rounded-2xl px-3">
       <Icon name={icon} />
       <AppText kind="row">{label}</AppText>

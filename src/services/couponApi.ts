@@ -1,24 +1,15 @@
 import type {CallInput, CallReplies} from '../../domain/calls';
 import type {MemberCoupon} from '../../domain/coupons';
 import {nazunaApi} from '.';
-import {fromServer, type Backend} from './request';
-
-// The filter tabs and the card screen count coupons, so they need them all.
-async function readAllCoupons({call}: Backend): Promise<MemberCoupon[]> {
-  let page = await call('listCoupons', {});
-  const coupons = [...page.items];
-  while (page.cursor) {
-    page = await call('listCoupons', {cursor: page.cursor});
-    coupons.push(...page.items);
-  }
-  return coupons;
-}
+import {fromServer} from './request';
 
 // A reply updates the saved list. Only a failure, which may be a lost reply, reads it again.
 export const couponApi = nazunaApi.injectEndpoints({
   endpoints: build => ({
     coupons: build.query<MemberCoupon[], void>({
-      queryFn: fromServer((_, backend) => readAllCoupons(backend)),
+      queryFn: fromServer(
+        async (_, {call}) => (await call('listCoupons', {})).items,
+      ),
       providesTags: ['Coupons'],
     }),
     unlockCoupon: build.mutation<

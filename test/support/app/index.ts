@@ -1,0 +1,5 @@
+export * from './actions';
+export * from './handset';
+export * from './launch';
+export * from './network';
+export * from './registration';

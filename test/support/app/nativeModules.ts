@@ -1,0 +1,14 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Libraries that draw with native code. The app's own services are handed in, not mocked.
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-image', () => ({Image: 'Image'}));
+jest.mock('expo-localization', () => ({useLocales: jest.fn()}));
+
+require('react-native-reanimated').setUpTests();

@@ -1,0 +1,1 @@
+// Metro compiles global.css. Under Jest, class names simply have no effect.
