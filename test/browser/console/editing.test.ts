@@ -1,8 +1,10 @@
+import {db} from '../../support/admin';
 import {call} from '../../support/backend';
-import {addNews, edit} from '../../support/content';
+import {addCoupon, addNews, edit} from '../../support/content';
 import {
   field,
   fill,
+  imageUrl,
   loseNextReply,
   press,
   runConsoleAsEditor,
@@ -25,6 +27,19 @@ test('a barcode that CODE128 cannot hold is refused at its field', async () => {
   expect(
     await field(page, 'Barcode').getAttribute('aria-describedby'),
   ).toContain(message);
+});
+
+test('the coupon list shows how many were acquired and used', async () => {
+  const {id: couponId, title} = await addCoupon({imageUrl: imageUrl('a.png')});
+  for (const state of ['available', 'acquired', 'used']) {
+    await db.collection('userCoupons').add({couponId, state});
+  }
+  const page = await open('coupons');
+  await shownText(page, 'acquired');
+
+  expect(await page.getByRole('row', {name: title}).innerText()).toMatch(
+    /2 acquired\s+1 used\s+Live/,
+  );
 });
 
 test('saving again after a lost reply makes one record', async () => {

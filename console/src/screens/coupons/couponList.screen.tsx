@@ -1,4 +1,4 @@
-import {Skeleton} from '@mui/material';
+import {Skeleton, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
 import {DataTable, useReference, useTranslate} from 'react-admin';
 import type {CouponUse} from '../../../../domain/staff/calls';
