@@ -18,6 +18,8 @@ export const QUERIES: Record<string, string[][]> = {
     ['userCoupons', 'userId ==', 'couponId in'],
     ['coupons', 'limitedFor in', 'endsAt >='],
     ['coupons', 'limitedFor ==', 'storeIds array-contains-any', 'endsAt >='],
+    // This only joins the two above, each of which uses its own index.
+    ['coupons', 'Filter.or(...scopes) asc'],
   ],
   'functions/src/coupons/unlockCoupon.ts': [
     ['pushes', 'itemId ==', 'unlockKey =='],

@@ -1,4 +1,8 @@
-import type {DocumentSnapshot, Query} from 'firebase-admin/firestore';
+import {
+  Filter,
+  type DocumentSnapshot,
+  type Query,
+} from 'firebase-admin/firestore';
 import type {Coupon} from '../../../domain/coupons';
 import {DAY, type Instant} from '../../../domain/time';
 import {readMyStoreIds} from '../content/myStores';
@@ -67,7 +71,7 @@ export async function findOffers(
 ): Promise<Offer[]> {
   const everHeld = db.collection('userCoupons').where('userId', '==', uid);
   const [current, heldLately] = await Promise.all([
-    readAll<Coupon>(currentCouponQueries(storeIds, now)),
+    readAll<Coupon>([currentCoupons(storeIds, now)]),
     readAll<UserCoupon>([
       everHeld.where('endsAt', '>=', toTimestamp(now - LISTED_AFTER_END)),
     ]),
@@ -93,18 +97,20 @@ export async function findOffers(
   );
 }
 
-function currentCouponQueries(storeIds: string[], now: Instant): Query[] {
-  const notEnded = db
-    .collection('coupons')
-    .where('endsAt', '>=', toTimestamp(now));
-  const chainWide = notEnded.where('limitedFor', 'in', ['all', 'pushOnly']);
-  if (storeIds.length === 0) {
-    return [chainWide];
+function currentCoupons(storeIds: string[], now: Instant): Query {
+  const scopes = [Filter.where('limitedFor', 'in', ['all', 'pushOnly'])];
+  if (storeIds.length > 0) {
+    scopes.push(
+      Filter.and(
+        Filter.where('limitedFor', '==', 'myStore'),
+        Filter.where('storeIds', 'array-contains-any', storeIds),
+      ),
+    );
   }
-  const local = notEnded
-    .where('limitedFor', '==', 'myStore')
-    .where('storeIds', 'array-contains-any', storeIds);
-  return [chainWide, local];
+  return db
+    .collection('coupons')
+    .where('endsAt', '>=', toTimestamp(now))
+    .where(Filter.or(...scopes));
 }
 
 async function readAll<Shape>(queries: Query[]): Promise<Shape[]> {
