@@ -54,6 +54,8 @@ const project = (displayName, folders, settings) => ({
 module.exports = {
   // The files share one backend, and each may clear it.
   maxWorkers: 1,
+  // Each app test file loads all of React Native afresh.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 60_000,
   projects: [
     project('domain', ['domain'], node),

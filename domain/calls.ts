@@ -19,6 +19,7 @@ import type {Instant, JapanDate} from './time';
 export const REGION = 'asia-northeast1';
 
 const MAX_REPORTED_DAYS = 31;
+const PRINTABLE_ASCII = /^[!-~]+$/;
 
 const noInput = v.object({});
 const pageInput = v.object({cursor: v.nullish(requiredText(200))});
@@ -36,7 +37,9 @@ export const callInputs = {
   lookUpPostcode: v.object({postcode: postcodeSchema}),
   refreshCard: noInput,
   deleteAccount: noInput,
-  releasePushToken: v.object({token: requiredText(512)}),
+  releasePushToken: v.object({
+    token: v.pipe(requiredText(512), v.regex(PRINTABLE_ASCII)),
+  }),
 
   listNews: pageInput,
   getNews: v.object({newsId: idSchema}),

@@ -54,3 +54,8 @@ input:focus {
 .desk output {
   overflow-wrap: anywhere;
 }
+
+/* A phone honours `thumbColor` when a switch is on; react-native-web does not. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

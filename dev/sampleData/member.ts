@@ -50,13 +50,11 @@ export async function seedMember(db: Firestore, client: Client): Promise<void> {
   await Promise.all([
     goShopping(client, member.card.cardNumber),
     writeMileHistory(db, userId, STORES[0], DAYS_OF_MILES),
-    db
-      .doc(`myStores/${userId}`)
-      .set({
-        userId,
-        storeIds: MY_STORE_IDS,
-        updatedAt: FieldValue.serverTimestamp(),
-      }),
+    db.doc(`myStores/${userId}`).set({
+      userId,
+      storeIds: MY_STORE_IDS,
+      updatedAt: FieldValue.serverTimestamp(),
+    }),
     // No call can acquire a coupon that has ended.
     db.doc(`userCoupons/${userId}_${endedCoupon.id}`).set({
       userId,

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,7 +12,7 @@ import {TOP_BAR_HEIGHT} from '../utils/layout';
 export function Page({
   centred,
   ...rest
-}: ScrollViewProps & {centred?: boolean}): ReactNode {
+}: ScrollViewProps & {centred?: boolean; ref?: Ref<ScrollView>}): ReactNode {
   return (
     <ScrollView
       contentContainerStyle={[styles.page, centred && styles.centred]}

@@ -5,20 +5,21 @@ import {useOnline} from '../context/onlineContext';
 import {usePalette} from '../context/paletteContext';
 import {Icon} from './Icon';
 
-/** Decoration, kept on disk once seen. An icon stands behind it until it has loaded. */
-export function Picture({
-  url,
-  aspectRatio,
-}: {
+interface Props {
   url: string;
   aspectRatio: number;
-}): ReactNode {
+  faded?: boolean;
+}
+
+/** Decoration, kept on disk once seen. An icon stands behind it until it has loaded. */
+export function Picture({url, aspectRatio, faded}: Props): ReactNode {
   const online = useOnline();
   return (
     <View
       aria-hidden
       style={[
         styles.frame,
+        faded && styles.faded,
         {aspectRatio, backgroundColor: usePalette().raised},
       ]}>
       <Icon name="image-outline" tone="outline" size={40} />
@@ -34,5 +35,6 @@ export function Picture({
 }
 
 const styles = StyleSheet.create({
+  faded: {opacity: 0.35},
   frame: {alignItems: 'center', justifyContent: 'center'},
 });

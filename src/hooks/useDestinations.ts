@@ -6,7 +6,7 @@ import {useOpenMedicationApp} from './useOpenLink';
 export const DESTINATION_ICONS = {
   Coupons: 'ticket-percent-outline',
   Stores: 'store-marker-outline',
-  Miles: 'shoe-print',
+  Miles: 'trophy-outline',
   News: 'bullhorn-outline',
   Flyers: 'newspaper-variant-outline',
   Points: 'star-circle-outline',

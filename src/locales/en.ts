@@ -301,7 +301,7 @@ export const en = {
     earned_one: '+{{count}} mile',
     empty: 'Try today’s scratch card to earn your first miles.',
     source: {
-      steps: 'Steps',
+      steps: 'Steps on {{date}}',
       scratch: 'Scratch',
       checkin: 'Check-in',
       reward: 'Reward',

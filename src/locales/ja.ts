@@ -61,7 +61,7 @@ export const ja: Translated<typeof en> = {
   },
   menu: {
     name: 'メインメニュー',
-    greeting: '{{familyName}}さん、こんにちは',
+    greeting: 'こんにちは\n{{familyName}}さん',
     guestGreeting: 'なずなへようこそ',
     close: 'メニューを閉じる',
   },
@@ -103,7 +103,7 @@ export const ja: Translated<typeof en> = {
   },
   join: {
     SignIn: {
-      title: 'ログインしてご利用ください',
+      title: 'ログインが必要です',
       message: '会員証・クーポン・マイルは、無料の会員登録で使えます。',
       action: 'ログイン・新規登録',
     },
@@ -175,7 +175,7 @@ export const ja: Translated<typeof en> = {
   },
   home: {
     showCard: 'レジでバーコードを提示',
-    getCard: '無料登録でポイントがたまります',
+    getCard: '登録は無料です',
     latestNews: '新着のお知らせ',
   },
   card: {
@@ -190,10 +190,10 @@ export const ja: Translated<typeof en> = {
     couponsReady: '使えるクーポン {{count}}枚',
     couponsReadyDetail: '会員証のスキャンだけでレジで使えます。',
     chargeTitle: 'レジでチャージ',
-    chargeScan: 'レジでバーコードを提示します',
-    chargePay: '金額を伝えてお支払いください',
-    chargePull: '画面を下に引くと残高が更新されます',
-    chargeRoom: 'あと{{amount}}までチャージできます',
+    chargeScan: 'レジで会員証を提示',
+    chargePay: '金額を伝えてお支払い',
+    chargePull: '画面を下に引いて更新',
+    chargeRoom: 'あと{{amount}}チャージ可能',
     chargeLimit:
       '残高の上限は{{amount}}です。アプリ内でのお支払いはありません。',
   },
@@ -230,10 +230,10 @@ export const ja: Translated<typeof en> = {
     noTerms: '1回のみご利用いただけます。',
     get: '獲得する',
     use: '使う',
-    confirmUse: '使用済みにする',
+    confirmUse: '使用を確定',
     confirmAtTill: 'レジ係の前で確定してください',
     cannotUndo: '使用済みにすると元に戻せません。',
-    usedAt: '{{time}}に使用しました',
+    usedAt: '{{time}}に使用',
     barcodeUntil: 'バーコードは{{time}}まで表示されます。',
   },
   rewards: {
@@ -301,7 +301,7 @@ export const ja: Translated<typeof en> = {
     earned: '+{{count}}マイル',
     empty: 'まずは今日のスクラッチに挑戦してみましょう。',
     source: {
-      steps: '歩数',
+      steps: '{{date}}の歩数',
       scratch: 'スクラッチ',
       checkin: 'チェックイン',
       reward: '特典と交換',
@@ -377,7 +377,7 @@ export const ja: Translated<typeof en> = {
       '再びログインするまで、この端末では会員証を表示できません。残高・ポイント・マイルはそのまま残ります。',
     signOutConfirm: 'ログアウトする',
     delete: 'アカウントを削除',
-    deleteTitle: 'アカウントを削除しますか？',
+    deleteTitle: 'アカウントの削除',
     cardNumber: 'カード番号',
     cardHolds: '残高 {{yen}}・{{points}}ポイント',
     noteNumber: '先にこの番号を控えてください',

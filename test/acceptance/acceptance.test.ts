@@ -128,7 +128,7 @@ test('7. Yesterday’s 12,500 steps pay five miles, once', async () => {
     steps: [0, 12_500],
   });
   await openTab('Miles');
-  await screen.findByText('Steps');
+  await screen.findByText(/^Steps on /);
 
   await launch(handset);
   await openTab('Miles');

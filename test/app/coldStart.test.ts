@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {HOUR} from '../../domain/time';
 import {
   barcodeOf,
@@ -87,6 +87,7 @@ test('a card whose sign-in was lost can be removed from the phone', async () => 
 test('a damaged card leads to sign-in', async () => {
   handset.storage.items.set('persist:card', '{"uid":"7"}');
   await launch(handset);
+  await waitFor(() => expect(handset.secureStorage.text()).toBe(''));
   await openTab('Card');
   expect(await button('Sign in or sign up')).toBeOnTheScreen();
 });

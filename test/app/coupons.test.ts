@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {postJson} from '../../dev/backend/client';
 import {DAY, HOUR, MINUTE} from '../../domain/time';
 import {documentsOf} from '../support/admin';
 import {
@@ -14,7 +15,7 @@ import {
   shiftPhoneClock,
   tap,
 } from '../support/app';
-import {call, till} from '../support/backend';
+import {backend, call} from '../support/backend';
 import {addCoupon, addStore, edit} from '../support/content';
 import {makeMember} from '../support/people';
 
@@ -162,8 +163,8 @@ describe('offline', () => {
     const [store] = await Promise.all([addStore(), acquire()]);
     const handset = await openList();
     goOffline(handset);
-    await till({
-      action: 'applyCoupons',
+    await postJson(`${backend.standIns}/till/claims`, {
+      saleId: 'sale-1',
       cardNumber: member.card.cardNumber,
       storeId: store.id,
       couponIds: [coupon.id],

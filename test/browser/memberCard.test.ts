@@ -1,4 +1,10 @@
-import {BinaryBitmap, Code128Reader, DecodeHintType, HybridBinarizer, RGBLuminanceSource} from '@zxing/library';
+import {
+  BinaryBitmap,
+  Code128Reader,
+  DecodeHintType,
+  HybridBinarizer,
+  RGBLuminanceSource,
+} from '@zxing/library';
 import {PNG} from 'pngjs';
 import {launchChromium} from '../../dev/chromium';
 import {startMetro} from '../../dev/metro';
@@ -20,9 +26,17 @@ let member;
 
 beforeAll(async () => {
   await clearBackend();
-  [browser, metro, member] = await Promise.all([launchChromium(), startMetro(backend.ports), makeMember()]);
+  [browser, metro, member] = await Promise.all([
+    launchChromium(),
+    startMetro(backend.ports),
+    makeMember(),
+  ]);
   await empty('signInCodes', 'rateLimits');
-  page = await openPreview(browser, backend.ports, {width: 320, theme: 'light', language: 'en'});
+  page = await openPreview(browser, backend.ports, {
+    width: 320,
+    theme: 'light',
+    language: 'en',
+  });
   const visitor = new Visitor(page, client, '', 'en');
   for (const button of ['Get started', 'Not now', 'Not now', 'Not now']) {
     await visitor.tap(button);
@@ -35,12 +49,18 @@ afterAll(() => Promise.all([browser?.close(), metro?.stop()]));
 async function pictureOf(target, theme: string) {
   await page.emulateMedia({colorScheme: theme});
   const {width, height, data} = PNG.sync.read(await target.screenshot());
-  const greys = Uint8ClampedArray.from({length: width * height}, (_, pixel) => data[pixel * 4 + 1]);
+  const greys = Uint8ClampedArray.from(
+    {length: width * height},
+    (_, pixel) => data[pixel * 4 + 1],
+  );
   return {width, height, greys};
 }
 
 async function lineThroughBars(theme: string) {
-  const {width, height, greys} = await pictureOf(page.getByRole('img', {name: 'Barcode'}), theme);
+  const {width, height, greys} = await pictureOf(
+    page.getByRole('img', {name: 'Barcode'}),
+    theme,
+  );
   const start = Math.floor(height / 3) * width;
   return [...greys.slice(start, start + width)];
 }
@@ -48,8 +68,13 @@ async function lineThroughBars(theme: string) {
 describe.each(['light', 'dark'])('at 320 wide in the %s theme', theme => {
   test('an independent reader decodes the card number from the screen', async () => {
     const {width, height, greys} = await pictureOf(page, theme);
-    const bitmap = new BinaryBitmap(new HybridBinarizer(new RGBLuminanceSource(greys, width, height)));
-    const read = new Code128Reader().decode(bitmap, new Map([[DecodeHintType.TRY_HARDER, true]]));
+    const bitmap = new BinaryBitmap(
+      new HybridBinarizer(new RGBLuminanceSource(greys, width, height)),
+    );
+    const read = new Code128Reader().decode(
+      bitmap,
+      new Map([[DecodeHintType.TRY_HARDER, true]]),
+    );
     expect(read.getText()).toBe(member.card.cardNumber);
   });
 
@@ -61,20 +86,32 @@ describe.each(['light', 'dark'])('at 320 wide in the %s theme', theme => {
     const line = await lineThroughBars(theme);
     const [first, last] = [line.indexOf(0), line.lastIndexOf(0)];
     const moduleWidth = (last + 1 - first) / MODULES;
-    expect(Math.min(first, line.length - 1 - last)).toBeGreaterThanOrEqual(10 * moduleWidth);
+    expect(Math.min(first, line.length - 1 - last)).toBeGreaterThanOrEqual(
+      10 * moduleWidth,
+    );
   });
 });
 
 test('in another time zone, the last update is still in Japan time', async () => {
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setTimezoneOverride', {timezoneId: 'Pacific/Honolulu'});
+  await devTools.send('Emulation.setTimezoneOverride', {
+    timezoneId: 'Pacific/Honolulu',
+  });
   await page.reload();
   await page.getByLabel('Card tab').click();
   await page.getByText('Update', {exact: true}).waitFor();
 
   const [{syncedAt}] = await documentsOf('cards', member.uid);
-  const inTokyo = syncedAt.toDate().toLocaleString('en-GB', {timeZone: 'Asia/Tokyo', dateStyle: 'medium', timeStyle: 'short'});
-  expect(await page.getByText('Last updated').textContent()).toBe(`Last updated ${inTokyo.replace(',', '')}`);
+  const inTokyo = syncedAt
+    .toDate()
+    .toLocaleString('en-GB', {
+      timeZone: 'Asia/Tokyo',
+      dateStyle: 'medium',
+      timeStyle: 'short',
+    });
+  expect(await page.getByText('Last updated').textContent()).toBe(
+    `Last updated ${inTokyo.replace(',', '')}`,
+  );
 });
 
 test('at 200% text, each group of four digits is whole and on the screen', async () => {
@@ -85,7 +122,10 @@ test('at 200% text, each group of four digits is whole and on the screen', async
       group.setStart(number.firstChild, start);
       group.setEnd(number.firstChild, start + 4);
       const {left, right} = group.getBoundingClientRect();
-      return {lines: group.getClientRects().length, visible: left >= 16 && right <= 304};
+      return {
+        lines: group.getClientRects().length,
+        visible: left >= 16 && right <= 304,
+      };
     });
   });
   expect(groups).toEqual(Array(4).fill({lines: 1, visible: true}));

@@ -1,6 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {ActionButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
 import {Columns} from '../../components/Columns';
@@ -36,8 +37,14 @@ export function CardScreen(): ReactNode {
   const usable = card?.status === 'active';
   useBrightScreen(usable);
 
+  // However the screen was left, one tap brings the whole barcode.
+  const page = useRef<ScrollView>(null);
+  useFocusEffect(
+    useCallback(() => page.current?.scrollTo({y: 0, animated: false}), []),
+  );
+
   return (
-    <Page refreshControl={refreshControl}>
+    <Page ref={page} refreshControl={refreshControl}>
       {/* Nothing comes and goes above the barcode, so it never moves under a scanner. */}
       {card && <CardFace card={card} />}
       <SyncBanner source={source} />

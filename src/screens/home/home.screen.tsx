@@ -44,7 +44,7 @@ export function HomeScreen(): ReactNode {
             onPress={() => navigation.navigate('Tabs', {screen: 'Card'})}
           />
           <FigureCard
-            icon="shoe-print"
+            icon="trophy-outline"
             label={t('miles.balance')}
             value={miles.data && figure(miles.data.balance)}
             onPress={() => navigation.navigate('Tabs', {screen: 'Miles'})}

@@ -28,7 +28,7 @@ const ICONS: Record<MileEntry['source'], IconName> = {
 
 export function MilesScreen(): ReactNode {
   const {t} = useTranslation();
-  const {day} = useDateFormats();
+  const {moment, shortDay} = useDateFormats();
   const miles = useMiles();
   const saved = useAppSelector(state => state.mileHistory);
   const history = usePagedLoadable(saved, useMileHistoryInfiniteQuery());
@@ -49,13 +49,15 @@ export function MilesScreen(): ReactNode {
         refresh: () => Promise.all([miles.refresh(), history.refresh()]),
       }}
       shape="rows"
-      empty={{icon: 'shoe-print', message: t('miles.empty')}}
+      empty={{icon: 'trophy-outline', message: t('miles.empty')}}
       header={<Today summary={miles.data} />}
       renderItem={entry => (
         <EntryRow
           icon={ICONS[entry.source]}
-          title={t(`miles.source.${entry.source}`)}
-          detail={day(entry.refDate)}
+          title={t(`miles.source.${entry.source}`, {
+            date: shortDay(entry.refDate),
+          })}
+          detail={moment(entry.at)}
           delta={entry.delta}
         />
       )}

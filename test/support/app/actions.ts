@@ -40,8 +40,10 @@ export async function openTab(name: string) {
 
 export async function openFromMenu(name: string) {
   await tap('Menu');
-  const menu = await screen.findByLabelText('Main menu');
-  fireEvent.press(within(menu).getByRole('button', {name}));
+  // The drawer unhides itself on the UI thread, which Jest does not have.
+  const evenHidden = {includeHiddenElements: true};
+  const menu = screen.getByLabelText('Main menu', evenHidden);
+  fireEvent.press(within(menu).getByRole('button', {name, ...evenHidden}));
 }
 
 /** Pulls the screen that was opened last. */

@@ -32,7 +32,7 @@ export function CouponCard({
   const isOver = state === 'used' || state === 'expired';
   return (
     <Panel onPress={onPress}>
-      <Picture url={coupon.imageUrl} aspectRatio={16 / 9} />
+      <Picture url={coupon.imageUrl} aspectRatio={16 / 9} faded={isOver} />
       <View className="gap-1 p-4">
         <AppText kind="title" tone={isOver ? 'muted' : 'bad'}>
           {coupon.discountText}
@@ -53,7 +53,7 @@ export function CouponCard({
           )}
           {state === 'available' && milesCost ? (
             <Badge
-              icon="shoe-print"
+              icon="trophy-outline"
               label={t('miles.count', {count: milesCost})}
             />
           ) : null}

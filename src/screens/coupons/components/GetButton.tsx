@@ -39,7 +39,7 @@ export function GetButton({coupon}: {coupon: MemberCoupon}): ReactNode {
     <>
       {missing > 0 && (
         <Callout
-          icon="shoe-print"
+          icon="trophy-outline"
           title={t('rewards.missing', {count: missing})}
         />
       )}

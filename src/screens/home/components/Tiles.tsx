@@ -34,7 +34,7 @@ export function Tiles(): ReactNode {
           <IconTile
             name={DESTINATION_ICONS[destination]}
             tone={tone}
-            size={36}
+            size={32}
           />
           <AppText style={styles.name}>{t(`screens.${destination}`)}</AppText>
         </Panel>

@@ -19,7 +19,7 @@ export function BalancePanel({balance}: {balance: number}): ReactNode {
     <BrandPanel>
       <View className="gap-2 p-4">
         <View className="flex-row items-center gap-3">
-          <IconTile name="shoe-print" tone="onBrand" size={52} />
+          <IconTile name="trophy-outline" tone="onBrand" size={52} />
           <View accessible className="flex-1">
             <AppText kind="capitals" tone="onBrand">
               {t('miles.balance')}

@@ -46,7 +46,7 @@ function TodaysSteps({steps}: {steps: number}): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-4">
       <StepRing steps={steps} />
-      <View className="grow basis-36 gap-1">
+      <View className="grow basis-24 gap-1">
         <AppText kind="capitals" tone="accent">
           {t('steps.today')}
         </AppText>

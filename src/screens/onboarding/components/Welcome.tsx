@@ -7,7 +7,7 @@ import {RowGroup} from '../../../components/RowGroup';
 const FEATURES = [
   {name: 'card', icon: 'barcode-scan', tone: 'accent'},
   {name: 'offers', icon: 'ticket-percent-outline', tone: 'bad'},
-  {name: 'miles', icon: 'shoe-print', tone: 'good'},
+  {name: 'miles', icon: 'trophy-outline', tone: 'good'},
 ] as const;
 
 export function Welcome(): ReactNode {

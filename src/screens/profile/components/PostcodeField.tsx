@@ -42,7 +42,7 @@ export function PostcodeField(): ReactNode {
       hint={t('profile.postcodeHint')}
       inputMode="numeric"
       autoComplete="postal-code"
-      placeholder="150-0001"
+
       onTyped={suggest}
     />
   );

@@ -54,7 +54,7 @@ export function ProfileFields(): ReactNode {
         label={t('profile.phone')}
         inputMode="tel"
         autoComplete="tel"
-        placeholder="090-1234-5678"
+
         {...leadsTo('birthDate')}
       />
       <BirthDateField />
