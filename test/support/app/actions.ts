@@ -43,7 +43,7 @@ export async function openFromMenu(name: string) {
   // The drawer unhides itself on the UI thread, which Jest does not have.
   const evenHidden = {includeHiddenElements: true};
   const menu = screen.getByLabelText('Main menu', evenHidden);
-  fireEvent.press(within(menu).getByRole('button', {name, ...evenHidden}));
+  fireEvent.press(within(menu).getByText(name, evenHidden));
 }
 
 /** Pulls the screen that was opened last. */
