@@ -44,9 +44,13 @@ export async function asVisitor(request: CallableRequest): Promise<Visitor> {
   return request.auth ? asUser(request) : {uid: null, cardNumber: null};
 }
 
-export async function asMember(request: CallableRequest): Promise<Member> {
-  const {uid, cardNumber} = await asUser(request);
+export function memberIn(record: DocumentSnapshot): Member {
+  const {uid, cardNumber} = livingUser(record);
   return {uid, cardNumber: cardNumber ?? refuse('notRegistered')};
+}
+
+export async function asMember(request: CallableRequest): Promise<Member> {
+  return memberIn(await db.doc(`users/${signedInUid(request)}`).get());
 }
 
 /** The role is read on each call, so that removing it takes effect at once. */

@@ -1,3 +1,4 @@
+import type {Transaction} from 'firebase-admin/firestore';
 import {
   onCall,
   type CallableFunction,
@@ -13,7 +14,17 @@ import {
   type CallReplies,
 } from '../../../domain/calls';
 import type {Instant} from '../../../domain/time';
-import {asMember, asStaff, asUser, asVisitor, type Staff} from './askers';
+import {
+  asMember,
+  asStaff,
+  asUser,
+  asVisitor,
+  memberIn,
+  signedInUid,
+  type Member,
+  type Staff,
+} from './askers';
+import {db} from './firestore';
 import {asRefusal, refuse} from './refuse';
 
 export interface CallFacts {
@@ -95,6 +106,30 @@ export const openCall = shopperCallFor(asVisitor);
 export const userCall = shopperCallFor(asUser);
 /** For those who have registered a card. */
 export const memberCall = shopperCallFor(asMember);
+
+/** Checks only the sign-in, and leaves the account to the handler. */
+const tokenCall = shopperCallFor(async request => ({
+  uid: signedInUid(request),
+}));
+
+/**
+ * A member's call that writes, as one transaction. The account is checked
+ * inside it, so a call in flight cannot write after a deletion.
+ */
+export const memberTransaction: DefineShopperCall<
+  Member & {transaction: Transaction}
+> = (name, handle, options) =>
+  tokenCall(
+    name,
+    (input, call) =>
+      db.runTransaction(async transaction => {
+        const member = memberIn(
+          await transaction.get(db.doc(`users/${call.uid}`)),
+        );
+        return handle(input, {...call, ...member, transaction});
+      }),
+    options,
+  );
 
 export function staffCall<Schema extends v.GenericSchema, Reply>(
   schema: Schema,

@@ -1,5 +1,12 @@
 export type {Member, Staff, User, Visitor} from './askers';
-export {memberCall, openCall, parseInput, staffCall, userCall} from './calls';
+export {
+  memberCall,
+  memberTransaction,
+  openCall,
+  parseInput,
+  staffCall,
+  userCall,
+} from './calls';
 export type {Callable, CallFacts} from './calls';
 export {logFault} from './faults';
 export {db} from './firestore';

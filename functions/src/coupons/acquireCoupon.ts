@@ -3,7 +3,7 @@ import {milesMissing} from '../../../domain/coupons';
 import type {MilesChange} from '../../../domain/miles';
 import {japanDate, type Instant} from '../../../domain/time';
 import {readMyStoreIds} from '../content/myStores';
-import {db, memberCall, refuse} from '../core';
+import {memberTransaction, refuse} from '../core';
 import {balanceFrom, postEntries, totalRef} from '../miles/ledger';
 import {
   isOpenTo,
@@ -14,39 +14,38 @@ import {
   type Offer,
 } from './offers';
 
-export const acquireCoupon = memberCall(
+export const acquireCoupon = memberTransaction(
   'acquireCoupon',
-  ({couponId}, {uid, now}) =>
-    db.runTransaction(async transaction => {
-      const [[offer], myStoreIds] = await Promise.all([
-        readOffers(transaction, uid, [couponId]),
-        readMyStoreIds(uid),
-      ]);
-      if (!offer || !isOpenTo(offer, myStoreIds)) {
-        refuse('couponUnavailable');
-      }
-      const refusal =
-        offer.usedAt === null ? liveRefusal(offer, now) : 'couponUsed';
-      if (refusal) {
-        refuse(refusal);
-      }
+  async ({couponId}, {transaction, uid, now}) => {
+    const [[offer], myStoreIds] = await Promise.all([
+      readOffers(transaction, uid, [couponId]),
+      readMyStoreIds(uid),
+    ]);
+    if (!offer || !isOpenTo(offer, myStoreIds)) {
+      refuse('couponUnavailable');
+    }
+    const refusal =
+      offer.usedAt === null ? liveRefusal(offer, now) : 'couponUsed';
+    if (refusal) {
+      refuse(refusal);
+    }
 
-      const milesPaid = offer.milesCost ?? 0;
-      const miles =
-        milesPaid > 0
-          ? await chargeOnce(transaction, uid, {...offer, milesPaid}, now)
-          : null;
-      const acquired =
-        offer.acquiredAt === null
-          ? saveOffer(
-              transaction,
-              uid,
-              {...offer, acquiredAt: now, milesPaid},
-              now,
-            )
-          : offer;
-      return {coupon: toMemberCoupon(acquired, now), miles};
-    }),
+    const milesPaid = offer.milesCost ?? 0;
+    const miles =
+      milesPaid > 0
+        ? await chargeOnce(transaction, uid, {...offer, milesPaid}, now)
+        : null;
+    const acquired =
+      offer.acquiredAt === null
+        ? saveOffer(
+            transaction,
+            uid,
+            {...offer, acquiredAt: now, milesPaid},
+            now,
+          )
+        : offer;
+    return {coupon: toMemberCoupon(acquired, now), miles};
+  },
 );
 
 async function chargeOnce(

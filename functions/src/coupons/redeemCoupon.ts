@@ -1,7 +1,7 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Refusal} from '../../../domain/refusals';
 import type {Instant} from '../../../domain/time';
-import {db, memberCall, refuse} from '../core';
+import {memberTransaction, refuse} from '../core';
 import {
   liveRefusal,
   readOffers,
@@ -10,19 +10,18 @@ import {
   type Offer,
 } from './offers';
 
-export const redeemCoupon = memberCall(
+export const redeemCoupon = memberTransaction(
   'redeemCoupon',
-  ({couponId}, {uid, now}) =>
-    db.runTransaction(async transaction => {
-      const [offer] = await readOffers(transaction, uid, [couponId]);
-      if (!offer) {
-        refuse('couponNotAcquired');
-      }
-      // A repeat may follow a lost reply, and the cashier still needs the barcode.
-      const used =
-        offer.usedAt === null ? markUsed(transaction, uid, offer, now) : offer;
-      return {coupon: toMemberCoupon(used, now)};
-    }),
+  async ({couponId}, {transaction, uid, now}) => {
+    const [offer] = await readOffers(transaction, uid, [couponId]);
+    if (!offer) {
+      refuse('couponNotAcquired');
+    }
+    // A repeat may follow a lost reply, and the cashier still needs the barcode.
+    const used =
+      offer.usedAt === null ? markUsed(transaction, uid, offer, now) : offer;
+    return {coupon: toMemberCoupon(used, now)};
+  },
 );
 
 /** Null when the member can use the coupon now. */

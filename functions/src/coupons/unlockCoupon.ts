@@ -1,9 +1,9 @@
-import {db, memberCall, refuse} from '../core';
+import {db, memberTransaction, refuse} from '../core';
 import {liveRefusal, readOffers, saveOffer, toMemberCoupon} from './offers';
 
-export const unlockCoupon = memberCall(
+export const unlockCoupon = memberTransaction(
   'unlockCoupon',
-  async ({couponId, unlockKey}, {uid, now}) => {
+  async ({couponId, unlockKey}, {transaction, uid, now}) => {
     const pushesWithKey = await db
       .collection('pushes')
       .where('itemId', '==', couponId)
@@ -13,16 +13,14 @@ export const unlockCoupon = memberCall(
       refuse('couponUnavailable');
     }
 
-    return db.runTransaction(async transaction => {
-      const [offer] = await readOffers(transaction, uid, [couponId]);
-      const refusal = offer ? liveRefusal(offer, now) : 'couponUnavailable';
-      if (refusal) {
-        refuse(refusal);
-      }
-      if (!offer.isUnlocked) {
-        saveOffer(transaction, uid, offer, now);
-      }
-      return {coupon: toMemberCoupon(offer, now)};
-    });
+    const [offer] = await readOffers(transaction, uid, [couponId]);
+    const refusal = offer ? liveRefusal(offer, now) : 'couponUnavailable';
+    if (refusal) {
+      refuse(refusal);
+    }
+    if (!offer.isUnlocked) {
+      saveOffer(transaction, uid, offer, now);
+    }
+    return {coupon: toMemberCoupon(offer, now)};
   },
 );

@@ -3,15 +3,16 @@ import type {DocumentReference} from 'firebase-admin/firestore';
 import type {MileEntry} from '../../../domain/miles';
 import {prizeForRoll} from '../../../domain/scratch';
 import {japanDate, type JapanDate} from '../../../domain/time';
-import {db, memberCall} from '../core';
+import {db, memberTransaction} from '../core';
 import {balanceFrom, postEntries, totalRef} from './ledger';
 
 export function playRef(uid: string, date: JapanDate): DocumentReference {
   return db.doc(`scratchPlays/${uid}_${date}`);
 }
 
-export const playScratch = memberCall('playScratch', (_input, {uid, now}) =>
-  db.runTransaction(async transaction => {
+export const playScratch = memberTransaction(
+  'playScratch',
+  async (_input, {transaction, uid, now}) => {
     const date = japanDate(now);
     const [total, play] = await transaction.getAll(
       totalRef(uid),
@@ -36,5 +37,5 @@ export const playScratch = memberCall('playScratch', (_input, {uid, now}) =>
       prize,
       miles: postEntries(transaction, uid, balance, prize > 0 ? [win] : []),
     };
-  }),
+  },
 );

@@ -6,40 +6,38 @@ import {
   type StepReport,
 } from '../../../domain/steps';
 import {japanDate, type JapanDate} from '../../../domain/time';
-import {db, memberCall} from '../core';
+import {db, memberTransaction} from '../core';
 import {balanceFrom, postEntries, totalRef} from './ledger';
 
-export const awardStepMiles = memberCall(
+export const awardStepMiles = memberTransaction(
   'awardStepMiles',
-  ({days}, {uid, now}) => {
+  async ({days}, {transaction, uid, now}) => {
     const reports = highestPayable(days, japanDate(now));
     const dayRefs = reports.map(({date}) => db.doc(`stepDays/${uid}_${date}`));
 
-    return db.runTransaction(async transaction => {
-      const [total, ...earlier] = await transaction.getAll(
-        totalRef(uid),
-        ...dayRefs,
-      );
-      const balance = await balanceFrom(total);
-      const settled = earlier.map((day, index) =>
-        settleStepDay(reports[index], day.exists ? toStepDay(day) : undefined),
-      );
+    const [total, ...earlier] = await transaction.getAll(
+      totalRef(uid),
+      ...dayRefs,
+    );
+    const balance = await balanceFrom(total);
+    const settled = earlier.map((day, index) =>
+      settleStepDay(reports[index], day.exists ? toStepDay(day) : undefined),
+    );
 
-      const stepDays = settled.map(({day}) => day);
-      stepDays.forEach((day, index) =>
-        transaction.set(dayRefs[index], {...day, userId: uid}),
-      );
-      const entries = settled
-        .filter(({milesDue}) => milesDue > 0)
-        .map(({day, milesDue}): MileEntry => ({
-          id: `${uid}_steps_${day.date}_${day.milesAwarded}`,
-          source: 'steps',
-          delta: milesDue,
-          at: now,
-          refDate: day.date,
-        }));
-      return {stepDays, miles: postEntries(transaction, uid, balance, entries)};
-    });
+    const stepDays = settled.map(({day}) => day);
+    stepDays.forEach((day, index) =>
+      transaction.set(dayRefs[index], {...day, userId: uid}),
+    );
+    const entries = settled
+      .filter(({milesDue}) => milesDue > 0)
+      .map(({day, milesDue}): MileEntry => ({
+        id: `${uid}_steps_${day.date}_${day.milesAwarded}`,
+        source: 'steps',
+        delta: milesDue,
+        at: now,
+        refDate: day.date,
+      }));
+    return {stepDays, miles: postEntries(transaction, uid, balance, entries)};
   },
 );
 
