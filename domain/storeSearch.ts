@@ -1,9 +1,8 @@
 import type {Position} from './distance';
 import {ENGLISH_PREFECTURE_NAMES, type Prefecture} from './prefectures';
 import {BRAND_NAMES, type Brand, type ListedStore} from './stores';
-import {plainWidth} from './text';
+import {foldForSearch} from './text';
 
-const KATAKANA_TO_HIRAGANA = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
 const RADIANS = Math.PI / 180;
 
 interface GlobePoint {
@@ -27,23 +26,6 @@ export interface StoreFilter {
   pharmacyOnly?: boolean;
 }
 
-/** Gives one spelling to the ways in which people write the same place. */
-function fold(text: string): string {
-  return (
-    plainWidth(text)
-      .toLowerCase()
-      // 緑ヶ丘, 緑ケ丘 and 緑が丘 are one name.
-      .replace(/[ヶヵ]/g, 'ケ')
-      .replace(/([一-龠])が/g, '$1ケ')
-      .replace(/[ァ-ヴ]/g, kana =>
-        String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA),
-      )
-      .replace(/(\d)[‐–—―−ー]/g, '$1-')
-      // Or else a search for 京都 (Kyoto) would find all of 東京都 (Tokyo).
-      .replace(/東京都/g, '東京')
-  );
-}
-
 function globePoint({lat, lng}: Position): GlobePoint {
   const radius = Math.cos(lat * RADIANS);
   return {
@@ -57,12 +39,12 @@ export function indexStores(stores: ListedStore[]): IndexedStore[] {
   return stores.map(store => {
     const {prefecture, address} = store;
     const brand = BRAND_NAMES[store.brand];
-    const foldedName = fold(store.name);
+    const foldedName = foldForSearch(store.name);
     const rest = `${address} ${prefecture} ${ENGLISH_PREFECTURE_NAMES[prefecture]} ${brand.en} ${brand.ja}`;
     return {
       store,
       foldedName,
-      foldedText: `${foldedName} ${fold(rest)}`,
+      foldedText: `${foldedName} ${foldForSearch(rest)}`,
       point: globePoint(store),
     };
   });
@@ -88,7 +70,7 @@ export function searchStores(
   stores: IndexedStore[],
   filter: StoreFilter,
 ): ListedStore[] {
-  const words = fold(filter.keywords).split(/\s+/);
+  const words = foldForSearch(filter.keywords).split(/\s+/);
   const byName: ListedStore[] = [];
   const byPlace: ListedStore[] = [];
   for (const {store, foldedName, foldedText} of stores) {

@@ -1,13 +1,12 @@
 import {useDrawerStatus} from '@react-navigation/drawer';
 import {DrawerActions, useNavigation} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, TouchableOpacity, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../components/AppText';
 import {Icon, type IconName} from '../components/Icon';
 import {Logo} from '../components/Logo';
-import {SignOutSheet} from '../components/SignOutSheet';
 import {usePalette} from '../context/paletteContext';
 import {selectMembership} from '../features/memberSlice';
 import {
@@ -16,8 +15,7 @@ import {
   type Destination,
 } from '../hooks/useDestinations';
 import {useProfile} from '../hooks/useProfile';
-import {useAppDispatch, useAppSelector} from '../hooks/useRedux';
-import {signOut} from '../sync/signIn';
+import {useAppSelector} from '../hooks/useRedux';
 
 const ROWS: Destination[] = [
   'News',
@@ -28,18 +26,16 @@ const ROWS: Destination[] = [
   'Preferences',
 ];
 
-export function SideMenu(): ReactNode {
+export function SideMenu({onSignOut}: {onSignOut(): void}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const open = useDrawerStatus() === 'open';
-  const dispatch = useAppDispatch();
   const {brand} = usePalette();
   const {top, bottom} = useSafeAreaInsets();
   const openDestination = useOpenDestination();
   const membership = useAppSelector(selectMembership);
   const miles = useAppSelector(state => state.miles.data);
   const profile = useProfile().data;
-  const [signingOut, setSigningOut] = useState(false);
 
   return (
     <View
@@ -82,16 +78,10 @@ export function SideMenu(): ReactNode {
             <MenuRow
               icon="logout"
               label={t('account.signOut')}
-              onPress={() => setSigningOut(true)}
+              onPress={onSignOut}
             />
           )}
         </View>
-        {signingOut && (
-          <SignOutSheet
-            onConfirm={() => dispatch(signOut())}
-            onClose={() => setSigningOut(false)}
-          />
-        )}
       </ScrollView>
     </View>
   );

@@ -1,10 +1,4 @@
-import {
-  BinaryBitmap,
-  Code128Reader,
-  DecodeHintType,
-  HybridBinarizer,
-  RGBLuminanceSource,
-} from '@zxing/library';
+import {scanGrayBuffer} from '@undecaf/zbar-wasm';
 import {PNG} from 'pngjs';
 import {launchChromium} from '../../dev/chromium';
 import {startMetro} from '../../dev/metro';
@@ -68,14 +62,10 @@ async function lineThroughBars(theme: string) {
 describe.each(['light', 'dark'])('at 320 wide in the %s theme', theme => {
   test('an independent reader decodes the card number from the screen', async () => {
     const {width, height, greys} = await pictureOf(page, theme);
-    const bitmap = new BinaryBitmap(
-      new HybridBinarizer(new RGBLuminanceSource(greys, width, height)),
-    );
-    const read = new Code128Reader().decode(
-      bitmap,
-      new Map([[DecodeHintType.TRY_HARDER, true]]),
-    );
-    expect(read.getText()).toBe(member.card.cardNumber);
+    const symbols = await scanGrayBuffer(greys.buffer, width, height);
+    expect(symbols.map(symbol => [symbol.typeName, symbol.decode()])).toEqual([
+      ['ZBAR_CODE128', member.card.cardNumber],
+    ]);
   });
 
   test('the bars are pure black on pure white, with no blurred edge', async () => {
@@ -102,13 +92,11 @@ test('in another time zone, the last update is still in Japan time', async () =>
   await page.getByText('Update', {exact: true}).waitFor();
 
   const [{syncedAt}] = await documentsOf('cards', member.uid);
-  const inTokyo = syncedAt
-    .toDate()
-    .toLocaleString('en-GB', {
-      timeZone: 'Asia/Tokyo',
-      dateStyle: 'medium',
-      timeStyle: 'short',
-    });
+  const inTokyo = syncedAt.toDate().toLocaleString('en-GB', {
+    timeZone: 'Asia/Tokyo',
+    dateStyle: 'medium',
+    timeStyle: 'short',
+  });
   expect(await page.getByText('Last updated').textContent()).toBe(
     `Last updated ${inTokyo.replace(',', '')}`,
   );

@@ -1,6 +1,6 @@
 import type {Prefecture} from '../../../domain/prefectures';
 import type {Brand} from '../../../domain/stores';
-import {plainWidth} from '../../../domain/text';
+import {foldForSearch} from '../../../domain/text';
 
 export interface RowFilter {
   words?: string;
@@ -26,15 +26,11 @@ export type Filterable = Partial<Record<(typeof SEARCHED)[number], string>> & {
   prefecture?: Prefecture;
 };
 
-function searchKey(text: string): string {
-  return plainWidth(text).toLowerCase();
-}
-
 export function filterRows<Item extends Filterable>(
   rows: Item[],
   {words = '', status, brand, prefectures = []}: RowFilter,
 ): Item[] {
-  const wanted = words.split(/\s+/).filter(Boolean).map(searchKey);
+  const wanted = words.split(/\s+/).filter(Boolean).map(foldForSearch);
   return rows.filter(
     row =>
       (!status || row.status === status) &&
@@ -48,5 +44,5 @@ export function filterRows<Item extends Filterable>(
 function searchedText(row: Filterable): string {
   // Only a store's id means something to staff. A random one would match any number.
   const fields = SEARCHED.filter(field => field !== 'id' || row.brand);
-  return searchKey(fields.map(field => row[field]).join(' '));
+  return foldForSearch(fields.map(field => row[field]).join(' '));
 }

@@ -97,20 +97,13 @@ export function shiftPhoneClock(milliseconds: number) {
 
 /** With no layout under Jest, a list draws only its first rows until it is told its size. */
 export function scrollToText(text: string) {
-  const size = {width: 390, height: 5000};
-  return waitFor(() => {
-    fireEvent.scroll(
-      screen.UNSAFE_getAllByType(FlatList).at(-1).findByType(ScrollView),
-      {
-        nativeEvent: {
-          contentOffset: {x: 0, y: 1},
-          contentSize: size,
-          layoutMeasurement: size,
-        },
-      },
-    );
-    return screen.getByText(text);
-  });
+  const list = screen
+    .UNSAFE_getAllByType(FlatList)
+    .at(-1)
+    .findByType(ScrollView);
+  fireEvent(list, 'layout', {nativeEvent: {layout: {width: 390, height: 800}}});
+  fireEvent(list, 'contentSizeChange', 390, 800);
+  return screen.findByText(text);
 }
 
 export async function signOut() {
