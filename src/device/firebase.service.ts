@@ -5,7 +5,7 @@ import {
   type Persistence,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore/lite';
+import {getFirestore, setLogLevel} from 'firebase/firestore/lite';
 import {getFunctions} from 'firebase/functions';
 import {REGION} from '../../domain/calls';
 import type {FirebaseConnection, KeyValueStorage} from './index';
@@ -23,6 +23,8 @@ export function connectFirebase(
   secureStorage: KeyValueStorage,
   appName?: string,
 ): FirebaseConnection {
+  // Firestore logs a failed request whole, with any address or card number in it.
+  setLogLevel('silent');
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, {

@@ -6,6 +6,7 @@ import {
   goOffline,
   launchAs,
   launchAsGuest,
+  network,
   openFromMenu,
   tap,
   type,
@@ -53,6 +54,15 @@ describe('the profile', () => {
     expect(
       await screen.findByText('A postcode has 7 digits'),
     ).toBeOnTheScreen();
+  });
+
+  test('is not logged when saving fails', async () => {
+    const warn = jest.spyOn(console, 'warn');
+    await type('Street and building', '9-9 Private Lane');
+    network.drop();
+    await tap('Save');
+    await screen.findByText(/Could not connect/);
+    expect(JSON.stringify(warn.mock.calls)).not.toContain('Private Lane');
   });
 
   test('keeps an edit that could not be saved', async () => {
