@@ -1,6 +1,7 @@
 // The entry of a debug build: a real phone's bindings, with the local backend.
 import {DEV_HOST} from '@env';
 import {registerRootComponent} from 'expo';
+import {DevSettings} from 'react-native';
 import App from '../App';
 import type {Services} from '../src/device';
 import {connectFirebase} from '../src/device/firebase.service';
@@ -9,9 +10,17 @@ import {SAMPLE_CONFIG} from './device/sampleConfig';
 import {EMULATED_PROJECT, pointAtEmulators} from './emulators';
 import {FakePushService} from './FakePushService';
 import {DEV_PORTS, LOOPBACK} from './ports';
+import {TEST_PUSHES} from './sampleData/pushes';
 
 const host = DEV_HOST ?? LOOPBACK;
 const phone = createPhoneServices();
+const push = new FakePushService(`http://${host}:${DEV_PORTS.standIns}`);
+
+for (const message of TEST_PUSHES) {
+  DevSettings.addMenuItem(`Push: ${message.title}`, () =>
+    push.emitReceive(message),
+  );
+}
 
 const services: Services = {
   ...phone,
@@ -21,7 +30,7 @@ const services: Services = {
     host,
     DEV_PORTS,
   ),
-  push: new FakePushService(`http://${host}:${DEV_PORTS.standIns}`),
+  push,
   crashReporter: {report: error => console.error('Crash report:', error)},
 };
 

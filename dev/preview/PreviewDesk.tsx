@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {SECOND} from '../../domain/time';
+import {TEST_PUSHES} from '../sampleData/pushes';
 import {STAND_INS_URL} from './addresses';
 import {PhoneControls} from './PhoneControls';
 
@@ -43,6 +44,17 @@ export function PreviewDesk(): ReactNode {
           onClick={() => frame.current?.contentWindow?.location.reload()}>
           Restart the app
         </button>
+        <h2>Test pushes</h2>
+        {TEST_PUSHES.map(message => (
+          <button
+            key={message.title}
+            type="button"
+            onClick={() =>
+              frame.current?.contentWindow?.standIns?.push.emitReceive(message)
+            }>
+            {message.title}
+          </button>
+        ))}
         <h2>Links</h2>
         <input
           aria-label="Link"

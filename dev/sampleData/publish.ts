@@ -2,6 +2,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {Coupon} from '../../domain/coupons';
 import type {Flyer} from '../../domain/flyers';
 import type {News} from '../../domain/news';
+import type {Push} from '../../domain/staff/pushes';
 import {
   addDays,
   HOUR,
@@ -16,6 +17,7 @@ import {COUPONS, USUAL_TERMS} from './coupons';
 import {FLYERS} from './flyers';
 import {TEST_LOGINS} from './logins';
 import {NEWS} from './news';
+import {TEST_PUSHES} from './pushes';
 import {STORES} from './stores';
 
 function coupons(images: string, today: JapanDate): Coupon[] {
@@ -54,7 +56,25 @@ function flyers(images: string, today: JapanDate): Flyer[] {
   }));
 }
 
-/** Saves the stores, news, coupons and flyers, with their pictures under the address `images`. */
+function pushes(now: Instant): Push[] {
+  return TEST_PUSHES.map(({target, ...text}) => ({
+    ...text,
+    ...target,
+    id: target.itemId,
+    unlockKey: target.unlockKey ?? null,
+    status: 'done',
+    stopReason: null,
+    deviceCount: 1,
+    counts: {sent: 1, skipped: 0, dead: 0, failed: 0},
+    cursor: null,
+    createdBy: TEST_LOGINS.staff,
+    createdAt: now,
+    updatedAt: now,
+    finishedAt: now,
+  }));
+}
+
+/** Saves the stores and each kind of content, with their pictures under the address `images`. */
 export async function publishSamples(
   db: Firestore,
   images: string,
@@ -65,6 +85,7 @@ export async function publishSamples(
     news: news(images, now),
     coupons: coupons(images, japanDate(now)),
     flyers: flyers(images, japanDate(now)),
+    pushes: pushes(now),
   };
 
   const batch = db.batch();
