@@ -17,9 +17,14 @@ import {UsedStamp} from './components/UsedStamp';
 import {RedeemModal} from './redeem.modal';
 
 export function CouponDetailScreen(): ReactNode {
+  const {couponId} = useRouteParams<'CouponDetail'>();
+  // A push can swap the coupon, and an open confirmation must not pass to the new one.
+  return <CouponDetail key={couponId} couponId={couponId} />;
+}
+
+function CouponDetail({couponId}: {couponId: string}): ReactNode {
   const {t} = useTranslation();
   const {moment} = useDateFormats();
-  const {couponId} = useRouteParams<'CouponDetail'>();
   const online = useOnline();
   const coupons = useCoupons();
   const [redeeming, setRedeeming] = useState(false);
