@@ -64,9 +64,12 @@ test.each([
   ['are cut short', '{"data":"[{\\"id'],
   ['have the wrong shape', '{"data":"[7]","syncedAt":"1"}'],
 ])('the card survives lists that %s', async (_, damaged) => {
+  // Outside a release, redux-persist prints each key that it drops.
+  const quiet = jest.spyOn(console, 'error').mockImplementation();
   listKeys().forEach(key => handset.storage.items.set(key, damaged));
   goOffline(handset);
   expect(await restartToBarcode()).toBeOnTheScreen();
+  quiet.mockRestore();
 });
 
 test('the card survives a sign-in that Firebase lost', async () => {

@@ -11,4 +11,7 @@ jest.mock(
 jest.mock('expo-image', () => ({Image: 'Image'}));
 jest.mock('expo-localization', () => ({useLocales: jest.fn()}));
 
+// The drawer's use of a deprecated module would be reported once for every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 require('react-native-reanimated').setUpTests();
