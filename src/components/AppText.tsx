@@ -33,7 +33,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  // Lets text in a row wrap instead of running off the edge.
-  text: {flexShrink: 1},
+  // Lets text wrap instead of running off the edge.
+  text: {flexShrink: 1, maxWidth: '100%'},
   centred: {textAlign: 'center'},
 });

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, TouchableOpacity, View} from 'react-native';
+import {useLargeText} from '../hooks/useLargeText';
 import type {Tone} from '../utils/palette';
 import {AppText} from './AppText';
 import {Icon, IconTile, type IconName} from './Icon';
@@ -26,9 +27,10 @@ export function Row({
   end,
   onPress,
 }: RowProps): ReactNode {
+  const largeText = useLargeText();
   const content = (
     <>
-      <IconTile name={icon} tone={tone} />
+      {!largeText && <IconTile name={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText kind="row">{title}</AppText>
         {detail ? (

@@ -32,10 +32,12 @@ export function SavedList<Item extends {id: string}>({
   const {paging} = source;
   return (
     <FlatList
+      // A list cannot change its columns once mounted.
+      key={String(twoColumns)}
       data={source.data}
       renderItem={({item}) => renderItem(item)}
       numColumns={twoColumns ? 2 : 1}
-      columnWrapperStyle={twoColumns && styles.gapped}
+      columnWrapperStyle={twoColumns ? styles.gapped : undefined}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -9,6 +9,7 @@ import {Picture} from '../../components/Picture';
 import {SavedList} from '../../components/SavedList';
 import {useDateFormats} from '../../context/languageContext';
 import {useToday} from '../../hooks/useClock';
+import {useLargeText} from '../../hooks/useLargeText';
 import {usePagedLoadable} from '../../hooks/useLoadable';
 import {useMyStoreIds} from '../../hooks/useMyStores';
 import {useAppSelector} from '../../hooks/useRedux';
@@ -19,6 +20,8 @@ const GUTTERS_AND_GAP = 16 + 12 + 16;
 export function FlyersScreen(): ReactNode {
   const {t} = useTranslation();
   const today = useToday();
+  const largeText = useLargeText();
+  const halfWidth = (useWindowDimensions().width - GUTTERS_AND_GAP) / 2;
   const saved = useAppSelector(state => state.flyers);
   const flyers = usePagedLoadable(saved, useFlyersInfiniteQuery());
   const hasMyStores = Boolean(useMyStoreIds().data?.length);
@@ -29,23 +32,30 @@ export function FlyersScreen(): ReactNode {
         data: flyers.data?.filter(flyer => runsOn(flyer, today)) ?? null,
       }}
       shape="pages"
-      twoColumns
+      twoColumns={!largeText}
       empty={{icon: 'newspaper-variant-outline', message: t('flyers.empty')}}
       header={
         <AppText role="heading" kind="section">
           {t(hasMyStores ? 'flyers.forMyStores' : 'flyers.forAllStores')}
         </AppText>
       }
-      renderItem={flyer => <FlyerCover flyer={flyer} />}
+      renderItem={flyer => (
+        <FlyerCover flyer={flyer} width={largeText ? undefined : halfWidth} />
+      )}
     />
   );
 }
 
-function FlyerCover({flyer}: {flyer: FlyerItem}): ReactNode {
+function FlyerCover({
+  flyer,
+  width,
+}: {
+  flyer: FlyerItem;
+  width?: number;
+}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {shortDay} = useDateFormats();
-  const width = (useWindowDimensions().width - GUTTERS_AND_GAP) / 2;
   const {title, pages} = flyer;
   return (
     <Panel

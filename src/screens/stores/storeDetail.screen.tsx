@@ -13,6 +13,7 @@ import {Row} from '../../components/RowCard';
 import {RowGroup} from '../../components/RowGroup';
 import {SyncBanner} from '../../components/SyncBanner';
 import {useLanguage} from '../../context/languageContext';
+import {useLargeText} from '../../hooks/useLargeText';
 import {useOpenLink} from '../../hooks/useOpenLink';
 import {useRouteParams} from '../../hooks/useRouteParams';
 import {useStores} from '../../hooks/useStores';
@@ -31,6 +32,7 @@ export function StoreDetailScreen(): ReactNode {
   const language = useLanguage();
   const openLink = useOpenLink();
   const {storeId} = useRouteParams<'StoreDetail'>();
+  const largeText = useLargeText();
   const stores = useStores();
   const store = stores.data?.find(entry => entry.store.id === storeId)?.store;
 
@@ -55,7 +57,7 @@ export function StoreDetailScreen(): ReactNode {
     <Page>
       <SyncBanner source={stores} />
       <View className="flex-row items-center gap-3 py-2">
-        <IconTile name={icon} tone={tone} size={56} />
+        {!largeText && <IconTile name={icon} tone={tone} size={56} />}
         <View className="flex-1">
           <AppText kind="capitals" tone={tone}>
             {BRAND_NAMES[store.brand][language]} ·{' '}

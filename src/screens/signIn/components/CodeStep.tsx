@@ -48,6 +48,7 @@ export function CodeStep({email, onChangeEmail}: Props): ReactNode {
         name="code"
         label={t('signIn.code')}
         large
+        maxFontSizeMultiplier={1.3}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
