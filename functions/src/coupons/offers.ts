@@ -16,6 +16,7 @@ export interface UserCoupon {
   couponId: string;
   acquiredAt: Instant | null;
   usedAt: Instant | null;
+  usedAtTill: boolean;
   milesPaid: number;
   /** The coupon's end when this was written, so that a query can leave old ones unread. */
   endsAt: Instant;
@@ -26,6 +27,8 @@ export interface Offer extends Coupon {
   isUnlocked: boolean;
   acquiredAt: Instant | null;
   usedAt: Instant | null;
+  /** A till has given the discount, so the barcode must not be shown for another. */
+  usedAtTill: boolean;
   milesPaid: number;
 }
 
@@ -35,6 +38,7 @@ export function toOffer(coupon: Coupon, own?: UserCoupon | null): Offer {
     isUnlocked: Boolean(own),
     acquiredAt: own?.acquiredAt ?? null,
     usedAt: own?.usedAt ?? null,
+    usedAtTill: own?.usedAtTill ?? false,
     milesPaid: own?.milesPaid ?? 0,
   };
   if (!own?.acquiredAt || !own.milesPaid) {
@@ -73,7 +77,7 @@ export function saveOffer(
   offer: Offer,
   now: Instant,
 ): Offer {
-  const {id, acquiredAt, usedAt, milesPaid, endsAt} = offer;
+  const {id, acquiredAt, usedAt, usedAtTill, milesPaid, endsAt} = offer;
   transaction.set(
     db.doc(`userCoupons/${uid}_${id}`),
     toDocument({
@@ -82,6 +86,7 @@ export function saveOffer(
       state: couponState(offer, now),
       acquiredAt,
       usedAt,
+      usedAtTill,
       milesPaid,
       endsAt,
     }),
@@ -116,6 +121,7 @@ export function toMemberCoupon(offer: Offer, now: Instant): MemberCoupon {
     state: couponState(offer, now),
     acquiredAt: offer.acquiredAt,
     usedAt: offer.usedAt,
-    barcode: showsBarcode(offer, now) ? offer.barcode : null,
+    barcode:
+      showsBarcode(offer, now) && !offer.usedAtTill ? offer.barcode : null,
   };
 }

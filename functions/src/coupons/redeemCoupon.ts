@@ -18,8 +18,8 @@ export const redeemCoupon = memberTransaction(
       refuse('couponNotAcquired');
     }
     // A repeat may follow a lost reply, and the cashier still needs the barcode.
-    const used =
-      offer.usedAt === null ? markUsed(transaction, uid, offer, now) : offer;
+    const isRepeat = offer.usedAt !== null && !offer.usedAtTill;
+    const used = isRepeat ? offer : markUsed(transaction, uid, offer, now);
     return {coupon: toMemberCoupon(used, now)};
   },
 );

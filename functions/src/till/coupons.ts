@@ -77,16 +77,25 @@ export async function claimCoupons(
 
   const userId = await memberWithCard(cardNumber);
   return db.runTransaction(async transaction => {
-    const racing = await transaction.get(place);
+    const [racing, user] = await transaction.getAll(
+      place,
+      db.doc(`users/${userId}`),
+    );
     if (racing.exists) {
       return answerAgain(toRecord(racing), scan);
+    }
+    if (user.get('deleted')) {
+      refuseTill('cardNotLinked');
     }
     const offers = await readOffers(transaction, userId, [
       ...new Set(couponIds),
     ]);
     const coupons = offers
       .filter(offer => isUsable(offer, scan))
-      .map(offer => toTillCoupon(markUsed(transaction, userId, offer, now)));
+      .map(offer =>
+        markUsed(transaction, userId, {...offer, usedAtTill: true}, now),
+      )
+      .map(toTillCoupon);
     const sale: Sale = {
       userId,
       cardNumber,
