@@ -10,7 +10,8 @@ export const MAX_LISTED = 1000;
 export const MAX_COUPONS_PER_COUNT = 50;
 export const MAX_STORES_PER_CALL = 500;
 
-export type StaffRefusal = 'notStaff' | 'idTaken' | 'editConflict';
+export type StaffRefusal =
+  'notStaff' | 'idTaken' | 'editConflict' | 'pushAlreadySent';
 
 const collection = v.picklist(COLLECTIONS);
 

@@ -61,6 +61,14 @@ describe('with one device', () => {
     expect(await takeMessages(token)).toHaveLength(1);
   });
 
+  test('new text under the id of a sent push is refused', async () => {
+    await sendPush(staff, input);
+
+    expect(
+      await refusalOf(sendPush(staff, {...input, title: 'Corrected'})),
+    ).toBe('pushAlreadySent');
+  });
+
   test('repeating a finished push sends nothing more', async () => {
     await sendPush(staff, input);
     await sendPush(staff, input);

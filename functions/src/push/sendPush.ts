@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {StaffRefusal} from '../../../domain/staff/calls';
 import {
   canResume,
   sendPushSchema,
@@ -7,6 +8,8 @@ import {
 } from '../../../domain/staff/pushes';
 import {db, refuse, staffCall, toDocument, toRecordOrNull} from '../core';
 import {readAudience} from './audience';
+
+const MESSAGE_FIELDS = ['kind', 'itemId', 'title', 'body'] as const;
 
 /** Only queues the push. `deliverPush` sends it, so the editor can close the console. */
 export const sendPush = staffCall(
@@ -36,6 +39,10 @@ export const sendPush = staffCall(
       const earlier = toRecordOrNull<Push>(await transaction.get(ref));
       if (!earlier) {
         transaction.create(ref, toDocument(push));
+      } else if (
+        MESSAGE_FIELDS.some(field => earlier[field] !== message[field])
+      ) {
+        refuse<StaffRefusal>('pushAlreadySent');
       } else if (canResume(earlier, now)) {
         transaction.update(ref, toDocument(queued));
       }

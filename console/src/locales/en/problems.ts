@@ -50,6 +50,8 @@ export const failures = {
   codeExpired: 'That code has expired. Get a new one.',
   codeVoid: 'That code no longer works. Get a new one.',
   mailUnavailable: 'The e-mail could not be sent. Try again shortly.',
+  pushAlreadySent:
+    'This push already went out, with its earlier text. See it under Pushes.',
   idTaken: 'Not saved: this code is already in use.',
   editConflict: 'Not saved: someone else changed this after you opened it.',
 };

@@ -52,6 +52,8 @@ export const failures: typeof en.failures = {
   codeVoid: 'このコードは使えなくなりました。取得し直してください。',
   mailUnavailable:
     'メールを送信できませんでした。しばらくしてからお試しください。',
+  pushAlreadySent:
+    'この通知は変更前の内容で送信済みです。通知の一覧でご確認ください。',
   idTaken: '保存できません。このコードはすでに使われています。',
   editConflict: '保存できません。開いた後に、ほかの人が内容を変更しました。',
 };
