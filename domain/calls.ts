@@ -92,7 +92,7 @@ export interface CallReplies {
   verifyCode: {token: string};
   registerMember: {card: Card};
   lookUpPostcode: {
-    address: {prefecture: Prefecture; city: string; town: string} | null;
+    address: {prefecture: Prefecture; city: string} | null;
   };
   refreshCard: {card: Card};
   deleteAccount: {deleted: true};

@@ -3,7 +3,7 @@ import {addDays, type JapanDate} from './time';
 
 export const STEPS_PER_MILE = 2000;
 export const MAX_STEP_MILES = 5;
-export const STEP_WINDOW_DAYS = 7;
+const STEP_WINDOW_DAYS = 7;
 
 export interface StepReport {
   date: JapanDate;

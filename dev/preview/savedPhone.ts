@@ -1,7 +1,7 @@
 import {NEW_PHONE, type PhoneState} from '../device/FakePhone';
 
 /** The panel and the framed app share the phone's state through this key. */
-export const PHONE_KEY = 'preview:phone';
+const PHONE_KEY = 'preview:phone';
 
 export function readPhone(): PhoneState {
   return {...NEW_PHONE, ...JSON.parse(localStorage.getItem(PHONE_KEY) ?? '{}')};

@@ -7,7 +7,7 @@ import {storeSchema} from './stores';
 
 /** A list holds the latest records of its kind, up to this many. Stores are all listed. */
 export const MAX_LISTED = 1000;
-export const MAX_COUPONS_PER_COUNT = 50;
+const MAX_COUPONS_PER_COUNT = 50;
 export const MAX_STORES_PER_CALL = 500;
 
 export type StaffRefusal =

@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ActionButton, type ActionProps} from './ActionButton';
+import {WideButton, type WideButtonProps} from './WideButton';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 
 export interface EmptyStateProps {
   icon: IconName;
   message: string;
-  action?: ActionProps;
+  action?: WideButtonProps;
 }
 
 export function EmptyState({
@@ -23,7 +23,7 @@ export function EmptyState({
       <AppText tone="muted" centred>
         {message}
       </AppText>
-      {action && <ActionButton look="tinted" {...action} />}
+      {action && <WideButton look="tinted" {...action} />}
     </View>
   );
 }

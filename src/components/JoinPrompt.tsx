@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionButton} from './ActionButton';
+import {WideButton} from './WideButton';
 import {Intro} from './Intro';
 import {Page} from './Page';
 
@@ -16,7 +16,7 @@ export function JoinPrompt({step}: {step: 'SignIn' | 'Register'}): ReactNode {
         title={t(`join.${step}.title`)}
         message={t(`join.${step}.message`)}
       />
-      <ActionButton
+      <WideButton
         label={t(`join.${step}.action`)}
         onPress={() => navigation.navigate(step)}
       />

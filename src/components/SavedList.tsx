@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {usePullToRefresh} from '../hooks/usePullToRefresh';
 import type {Loadable, Paging} from '../utils/loadable';
-import {ActionButton} from './ActionButton';
+import {WideButton} from './WideButton';
 import {EmptyState, type EmptyStateProps} from './EmptyState';
 import {NotLoaded} from './NotLoaded';
 import type {BlockShape} from './PulsingBlocks';
@@ -60,7 +60,7 @@ export function SavedList<Item extends {id: string}>({
       }
       ListFooterComponent={
         paging?.hasMore ? (
-          <ActionButton
+          <WideButton
             look="plain"
             label={t('common.showMore')}
             busy={paging.loadingMore}

@@ -16,7 +16,7 @@ import {
 
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '../context/paletteContext';
-import {ActionButton, type ActionProps} from './ActionButton';
+import {WideButton, type WideButtonProps} from './WideButton';
 import {AppText} from './AppText';
 import {Columns} from './Columns';
 
@@ -25,7 +25,7 @@ const SLIDE = 240;
 interface Props extends PropsWithChildren {
   title: string;
   /** Without one, the sheet has only a Close button. */
-  action?: ActionProps;
+  action?: WideButtonProps;
   onClose(): void;
 }
 
@@ -76,12 +76,12 @@ export function Sheet({title, action, onClose, children}: Props): ReactNode {
           </ScrollView>
           <View style={styles.buttons}>
             <Columns>
-              <ActionButton
+              <WideButton
                 look="tinted"
                 label={t(action ? 'common.cancel' : 'common.close')}
                 onPress={onClose}
               />
-              {action && <ActionButton {...action} />}
+              {action && <WideButton {...action} />}
             </Columns>
           </View>
         </Animated.View>

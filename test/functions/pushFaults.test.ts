@@ -3,7 +3,7 @@ import {STAND_IN_SECRET} from '../../dev/standIns/secrets';
 import {MINUTE} from '../../domain/time';
 import {deliverPush} from '../../functions/src/push/deliverPush';
 import {db, toDocument} from '../support/admin';
-import {backend, call, setFaults} from '../support/backend';
+import {backend, call, refusalOf, setFaults} from '../support/backend';
 import {addNews, edit, empty} from '../support/content';
 import {makeStaff} from '../support/people';
 import {

@@ -47,7 +47,6 @@ const declinedSchema = v.object({
 });
 
 export type ServiceCard = v.InferOutput<typeof serviceCardSchema>;
-export type ServiceEntry = v.InferOutput<typeof serviceEntrySchema>;
 export type Statement = v.InferOutput<typeof statementSchema>;
 type Holder = Pick<Profile, 'phone' | 'birthDate'>;
 

@@ -108,7 +108,7 @@ export const userCall = shopperCallFor(asUser);
 export const memberCall = shopperCallFor(asMember);
 
 /** Checks only the sign-in, and leaves the account to the handler. */
-const tokenCall = shopperCallFor(async request => ({
+export const tokenCall = shopperCallFor(async request => ({
   uid: signedInUid(request),
 }));
 

@@ -5,12 +5,19 @@ export {
   openCall,
   parseInput,
   staffCall,
+  tokenCall,
   userCall,
 } from './calls';
 export type {Callable, CallFacts} from './calls';
 export {logFault} from './faults';
 export {db} from './firestore';
 export {forgetTurns, takeTurn, type RateLimit} from './rateLimit';
-export {toDocument, toRecord, toRecordOrNull, toTimestamp} from './records';
+export {
+  readAll,
+  toDocument,
+  toRecord,
+  toRecordOrNull,
+  toTimestamp,
+} from './records';
 export {asRefusal, isRefusal, refuse} from './refuse';
 export {isLoopback, secureUrl} from './tls';

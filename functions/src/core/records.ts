@@ -2,6 +2,7 @@ import {
   Timestamp,
   type DocumentData,
   type DocumentSnapshot,
+  type Query,
 } from 'firebase-admin/firestore';
 import type {Instant} from '../../../domain/time';
 
@@ -38,4 +39,8 @@ export function toRecordOrNull<Shape>(
   snapshot: DocumentSnapshot,
 ): Shape | null {
   return snapshot.exists ? toRecord<Shape>(snapshot) : null;
+}
+
+export async function readAll<Shape>(query: Query): Promise<Shape[]> {
+  return (await query.get()).docs.map(toRecord<Shape>);
 }

@@ -6,7 +6,7 @@ import {
 import type {Coupon} from '../../../domain/coupons';
 import {DAY, type Instant} from '../../../domain/time';
 import {readMyStoreIds} from '../content/myStores';
-import {db, toRecord, toTimestamp} from '../core';
+import {db, readAll, toRecord, toTimestamp} from '../core';
 import {asMember, signedInUid} from '../core/askers';
 import {shopperCallFor} from '../core/calls';
 import {
@@ -71,10 +71,10 @@ export async function findOffers(
 ): Promise<Offer[]> {
   const everHeld = db.collection('userCoupons').where('userId', '==', uid);
   const [current, heldLately] = await Promise.all([
-    readAll<Coupon>([currentCoupons(storeIds, now)]),
-    readAll<UserCoupon>([
+    readAll<Coupon>(currentCoupons(storeIds, now)),
+    readAll<UserCoupon>(
       everHeld.where('endsAt', '>=', toTimestamp(now - LISTED_AFTER_END)),
-    ]),
+    ),
   ]);
 
   const currentIds = current.map(coupon => coupon.id);
@@ -82,15 +82,15 @@ export async function findOffers(
   const [others, heldEarlier] = await Promise.all([
     readCoupons(heldIds.filter(id => !currentIds.includes(id))),
     // Staff can extend a coupon past the end that the member's record holds.
-    readAll<UserCoupon>(
+    Promise.all(
       inGroups(currentIds.filter(id => !heldIds.includes(id))).map(ids =>
-        everHeld.where('couponId', 'in', ids),
+        readAll<UserCoupon>(everHeld.where('couponId', 'in', ids)),
       ),
     ),
   ]);
 
   const held = new Map(
-    [...heldLately, ...heldEarlier].map(own => [own.couponId, own]),
+    [...heldLately, ...heldEarlier.flat()].map(own => [own.couponId, own]),
   );
   return [...current, ...others].map(coupon =>
     toOffer(coupon, held.get(coupon.id)),
@@ -111,11 +111,6 @@ function currentCoupons(storeIds: string[], now: Instant): Query {
     .collection('coupons')
     .where('endsAt', '>=', toTimestamp(now))
     .where(Filter.or(...scopes));
-}
-
-async function readAll<Shape>(queries: Query[]): Promise<Shape[]> {
-  const results = await Promise.all(queries.map(query => query.get()));
-  return results.flatMap(result => result.docs.map(toRecord<Shape>));
 }
 
 async function readCoupons(ids: string[]): Promise<Coupon[]> {

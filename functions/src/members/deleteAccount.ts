@@ -1,14 +1,7 @@
 import type {Profile} from '../../../domain/profile';
 import {unlinkCard, USES_POINT_SERVICE} from '../clients/pointService';
-import {db, toRecordOrNull} from '../core';
-import {signedInUid} from '../core/askers';
-import {shopperCallFor} from '../core/calls';
+import {db, tokenCall, toRecordOrNull} from '../core';
 import {eraseAccount} from './erase';
-
-/** A deleted user may still call, to finish a deletion that stopped half-way. */
-const callEvenIfDeleted = shopperCallFor(async request => ({
-  uid: signedInUid(request),
-}));
 
 /**
  * The card is unlinked inside the transaction. So nothing changes while the
@@ -31,7 +24,8 @@ function unlinkAndMarkDeleted(uid: string): Promise<void> {
   });
 }
 
-export const deleteAccount = callEvenIfDeleted(
+/** A deleted user may still call, to finish a deletion that stopped half-way. */
+export const deleteAccount = tokenCall(
   'deleteAccount',
   async (_input, {uid}) => {
     await unlinkAndMarkDeleted(uid);

@@ -8,7 +8,7 @@ import {
 } from '../../../domain/staff/calls';
 import type {Push} from '../../../domain/staff/pushes';
 import {statusOf, toRow, type Stored} from '../../../domain/staff/records';
-import {db, refuse, staffCall, toRecord, toRecordOrNull} from '../core';
+import {db, readAll, refuse, staffCall, toRecordOrNull} from '../core';
 import {lastEditorOf} from './writes';
 
 // Ordering by the end keeps everything live or scheduled within the limit.
@@ -16,10 +16,6 @@ const LATEST_BY = {news: 'publishedAt', coupons: 'endsAt', flyers: 'validTo'};
 
 function latest(collection: string, field: string): Query {
   return db.collection(collection).orderBy(field, 'desc').limit(MAX_LISTED);
-}
-
-async function readAll<Shape>(query: Query): Promise<Shape[]> {
-  return (await query.get()).docs.map(doc => toRecord<Shape>(doc));
 }
 
 async function readOne<Shape>(collection: string, id: string): Promise<Shape> {

@@ -2,7 +2,7 @@ import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
-import {ActionButton} from '../../components/ActionButton';
+import {WideButton} from '../../components/WideButton';
 import {AppText} from '../../components/AppText';
 import {Columns} from '../../components/Columns';
 import {FigureCard} from '../../components/FigureCard';
@@ -68,7 +68,7 @@ export function CardScreen(): ReactNode {
         </AppText>
       )}
       <Columns>
-        <ActionButton
+        <WideButton
           look="tinted"
           icon="refresh"
           label={t('card.update')}
@@ -76,7 +76,7 @@ export function CardScreen(): ReactNode {
           onPress={source.refresh}
         />
         {usable && (
-          <ActionButton
+          <WideButton
             icon="cash-plus"
             label={t('card.charge')}
             onPress={() => setCharging(true)}

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionButton} from '../../components/ActionButton';
+import {WideButton} from '../../components/WideButton';
 import {Callout} from '../../components/Callout';
 import {Page} from '../../components/Page';
 import {useBrightScreen} from '../../hooks/useBrightScreen';
@@ -23,11 +23,11 @@ export function LapsedCardScreen(): ReactNode {
         tone="caution"
         title={t('card.lapsed')}
       />
-      <ActionButton
+      <WideButton
         label={t('screens.SignIn')}
         onPress={() => navigation.navigate('SignIn')}
       />
-      <ActionButton
+      <WideButton
         look="plain"
         label={t('card.remove')}
         onPress={() => dispatch(signOut())}

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ActionButton} from '../../components/ActionButton';
+import {WideButton} from '../../components/WideButton';
 import {AppText} from '../../components/AppText';
 import {NeedsConnection} from '../../components/Callout';
 import {Page} from '../../components/Page';
@@ -59,7 +59,7 @@ function CouponDetail({couponId}: {couponId: string}): ReactNode {
           {state === 'available' ? (
             <GetButton coupon={coupon} />
           ) : (
-            <ActionButton
+            <WideButton
               icon="barcode-scan"
               label={t('coupons.use')}
               disabled={!online}

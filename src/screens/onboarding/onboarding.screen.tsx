@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ActionButton} from '../../components/ActionButton';
+import {WideButton} from '../../components/WideButton';
 import {AppText} from '../../components/AppText';
 import {Intro} from '../../components/Intro';
 import {Page} from '../../components/Page';
@@ -73,13 +73,13 @@ export function OnboardingScreen(): ReactNode {
         )}
       </Page>
       <View className="gap-1 px-5 pb-5 pt-2">
-        <ActionButton
+        <WideButton
           label={t(request ? 'onboarding.continue' : 'onboarding.start')}
           busy={asking}
           onPress={askThenNext}
         />
         {request && (
-          <ActionButton
+          <WideButton
             look="plain"
             label={t('onboarding.skip')}
             disabled={asking}

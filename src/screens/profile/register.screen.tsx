@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
 import {cardNumberSchema} from '../../../domain/fields';
 import {profileSchema, type TypedProfile} from '../../../domain/profile';
-import {ActionButton} from '../../components/ActionButton';
+import {WideButton} from '../../components/WideButton';
 import {AppText} from '../../components/AppText';
 import {Columns} from '../../components/Columns';
 import {FormField} from '../../components/FormField';
@@ -78,12 +78,12 @@ export function RegisterScreen(): ReactNode {
           onPress={form.handleSubmit(input => register(input))}
         />
         <Columns>
-          <ActionButton
+          <WideButton
             look="plain"
             label={t('settings.terms')}
             onPress={() => openLink(config.termsUrl)}
           />
-          <ActionButton
+          <WideButton
             look="plain"
             label={t('settings.privacy')}
             onPress={() => openLink(config.privacyUrl)}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {BRAND_NAMES, type ListedStore} from '../../../domain/stores';
 import {compactNumber} from '../../../domain/text';
-import {ActionButton} from '../../components/ActionButton';
+import {WideButton} from '../../components/WideButton';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
 import {IconTile} from '../../components/Icon';
@@ -94,7 +94,7 @@ export function StoreDetailScreen(): ReactNode {
           />
         ) : null}
       </RowGroup>
-      <ActionButton
+      <WideButton
         icon="directions"
         label={t('stores.route')}
         onPress={() => openLink(routeUrl(store))}

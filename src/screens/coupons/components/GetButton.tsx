@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {milesMissing, type MemberCoupon} from '../../../../domain/coupons';
-import {ActionButton} from '../../../components/ActionButton';
+import {WideButton} from '../../../components/WideButton';
 import {AppText} from '../../../components/AppText';
 import {Callout, FailureCallout} from '../../../components/Callout';
 import {Sheet} from '../../../components/Sheet';
@@ -29,7 +29,7 @@ export function GetButton({coupon}: {coupon: MemberCoupon}): ReactNode {
     return (
       <>
         {online && failure}
-        <ActionButton icon="plus" label={t('coupons.get')} {...get} />
+        <WideButton icon="plus" label={t('coupons.get')} {...get} />
       </>
     );
   }
@@ -43,7 +43,7 @@ export function GetButton({coupon}: {coupon: MemberCoupon}): ReactNode {
           title={t('rewards.missing', {count: missing})}
         />
       )}
-      <ActionButton
+      <WideButton
         icon="gift-outline"
         label={t('rewards.get', {count: cost})}
         disabled={!online || missing > 0}

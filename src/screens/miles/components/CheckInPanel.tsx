@@ -5,7 +5,7 @@ import {
   CHECK_IN_MILES,
   MAX_CHECK_INS_PER_DAY,
 } from '../../../../domain/checkIn';
-import {ActionButton} from '../../../components/ActionButton';
+import {WideButton} from '../../../components/WideButton';
 import {AppText} from '../../../components/AppText';
 import {IconTile} from '../../../components/Icon';
 import {Panel} from '../../../components/Panel';
@@ -62,7 +62,7 @@ export function CheckInPanel({
           </View>
         </View>
         {blocked && <AppText tone="muted">{chance.obstacle}</AppText>}
-        <ActionButton
+        <WideButton
           look={
             !blocked && checkedInStoreIds.includes(chance.input.storeId)
               ? 'tinted'
@@ -78,7 +78,7 @@ export function CheckInPanel({
           onPress={submit}
         />
         {permission.status && permission.status !== 'granted' && (
-          <ActionButton
+          <WideButton
             look="plain"
             label={t('location.allow')}
             onPress={permission.allow}

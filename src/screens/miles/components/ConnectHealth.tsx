@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ActionButton} from '../../../components/ActionButton';
+import {WideButton} from '../../../components/WideButton';
 import {AppText} from '../../../components/AppText';
 import {Columns} from '../../../components/Columns';
 import {IconTile} from '../../../components/Icon';
@@ -19,13 +19,13 @@ export function ConnectHealth({missing}: {missing: boolean}): ReactNode {
         <AppText kind="row">{t('steps.notConnected')}</AppText>
       </View>
       <Columns>
-        <ActionButton
+        <WideButton
           look="tinted"
           label={t(missing ? 'steps.getHealthConnect' : 'common.openSettings')}
           onPress={() => steps.openSettings()}
         />
         {!missing && (
-          <ActionButton label={t('steps.connect')} onPress={connect} />
+          <WideButton label={t('steps.connect')} onPress={connect} />
         )}
       </Columns>
     </>

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
-import {ActionButton} from '../../../components/ActionButton';
+import {WideButton} from '../../../components/WideButton';
 import {AppText} from '../../../components/AppText';
 import {
   Callout,
@@ -84,7 +84,7 @@ export function ScratchCard({prize}: {prize: number | null}): ReactNode {
           ) : (
             <NeedsConnection />
           )}
-          <ActionButton
+          <WideButton
             look="tinted"
             label={t('scratch.reveal')}
             busy={request.isLoading}

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ActionButton} from '../../../components/ActionButton';
+import {WideButton} from '../../../components/WideButton';
 import {FailureCallout} from '../../../components/Callout';
 import {failureOf} from '../../../services/failure';
 
@@ -19,7 +19,7 @@ export function SubmitButton({label, request, onPress}: Props): ReactNode {
   return (
     <>
       <FailureCallout failure={failure} />
-      <ActionButton
+      <WideButton
         label={failure === 'offline' ? t('common.retry') : label}
         busy={request.isLoading}
         onPress={onPress}

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {callInputs} from '../../../../domain/calls';
 import {CODE_LIFETIME} from '../../../../domain/signIn';
 import {MINUTE} from '../../../../domain/time';
-import {ActionButton} from '../../../components/ActionButton';
+import {WideButton} from '../../../components/WideButton';
 import {FailureCallout} from '../../../components/Callout';
 import {FormField} from '../../../components/FormField';
 import {Intro} from '../../../components/Intro';
@@ -56,13 +56,13 @@ export function CodeStep({email, onChangeEmail}: Props): ReactNode {
       />
       <FailureCallout failure={failure} />
       <View className="gap-1">
-        <ActionButton
+        <WideButton
           label={t(failure === 'offline' ? 'common.retry' : 'signIn.verify')}
           busy={attempt.isLoading}
           onPress={submit}
         />
         <ResendLink email={email} onSent={startAgain} />
-        <ActionButton
+        <WideButton
           look="plain"
           label={t('signIn.changeEmail')}
           onPress={onChangeEmail}

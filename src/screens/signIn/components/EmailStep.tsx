@@ -4,7 +4,7 @@ import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {callInputs} from '../../../../domain/calls';
-import {ActionButton} from '../../../components/ActionButton';
+import {WideButton} from '../../../components/WideButton';
 import {FailureCallout} from '../../../components/Callout';
 import {FormField} from '../../../components/FormField';
 import {Intro} from '../../../components/Intro';
@@ -50,7 +50,7 @@ export function EmailStep({email, onSent}: Props): ReactNode {
             onSubmitEditing={() => submit()}
           />
           <FailureCallout failure={failure} />
-          <ActionButton
+          <WideButton
             label={t(failure ? 'common.retry' : 'signIn.sendCode')}
             busy={request.isLoading}
             onPress={submit}

@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RESEND_COOL_DOWN} from '../../../../domain/signIn';
 import {SECOND} from '../../../../domain/time';
-import {ActionButton} from '../../../components/ActionButton';
+import {WideButton} from '../../../components/WideButton';
 import {FailureCallout} from '../../../components/Callout';
 import {usePhoneClock} from '../../../hooks/useClock';
 import {useRequestCodeMutation} from '../../../services/accountApi';
@@ -32,7 +32,7 @@ export function ResendLink({
 
   return (
     <>
-      <ActionButton
+      <WideButton
         look="plain"
         label={
           seconds > 0 ? t('signIn.resendIn', {seconds}) : t('signIn.resend')

@@ -7,7 +7,7 @@ import {Icon, type IconName} from './Icon';
 
 type Look = 'solid' | 'destructive' | 'tinted' | 'plain';
 
-export interface ActionProps {
+export interface WideButtonProps {
   label: string;
   icon?: IconName;
   look?: Look;
@@ -36,14 +36,14 @@ function colours(
   };
 }
 
-export function ActionButton({
+export function WideButton({
   label,
   icon,
   look = 'solid',
   busy,
   disabled,
   onPress,
-}: ActionProps): ReactNode {
+}: WideButtonProps): ReactNode {
   const palette = usePalette();
   const {fill, tone} = colours(palette, look, disabled);
   return (
