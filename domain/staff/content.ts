@@ -16,7 +16,7 @@ import {saveEntries} from './revisions';
 /** A phone saves its first ten news items under one storage key. */
 export const MAX_BODY_LENGTH = 20_000;
 /** A longer code's bars are too fine to scan from a small phone. */
-export const MAX_BARCODE_LENGTH = 24;
+export const MAX_BARCODE_LENGTH = 20;
 export const MAX_FLYER_PAGES = 24;
 export const MAX_MILES_COST = 100_000;
 export const MAX_AGE = 120;

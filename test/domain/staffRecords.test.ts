@@ -20,7 +20,7 @@ const problems = (schema, input) =>
 
 test.each([
   ['a barcode that CODE128 cannot hold', {barcode: '割引10'}, 'barcode'],
-  ['a barcode too long to scan', {barcode: '1'.repeat(25)}, 'barcodeLength'],
+  ['a barcode too long to scan', {barcode: '1'.repeat(21)}, 'barcodeLength'],
   [
     'an end before its start',
     {endsAt: Date.parse('2020-01-01')},
