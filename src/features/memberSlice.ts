@@ -13,8 +13,8 @@ export const memberSchema = v.object({
   card: v.nullable(cardSchema),
   /** Whether the server has said if this account has a card. */
   lookedUp: v.boolean(),
-  /** The card of a member whose sign-in ended without their asking. */
-  lapsedCard: v.nullable(cardSchema),
+  /** The member whose sign-in ended without their asking. */
+  lapsed: v.nullable(v.object({uid: v.string(), card: cardSchema})),
 });
 
 export type Membership = 'guest' | 'unknown' | 'unregistered' | 'member';
@@ -23,7 +23,7 @@ const initialState: v.InferOutput<typeof memberSchema> = {
   uid: null,
   card: null,
   lookedUp: false,
-  lapsedCard: null,
+  lapsed: null,
 };
 
 const {findCard, refreshCard, registerMember} = cardApi.endpoints;
@@ -37,7 +37,11 @@ export const memberSlice = createSlice({
       uid: payload,
     }),
     signedOut: () => initialState,
-    signInLapsed: ({card}) => ({...initialState, lapsedCard: card}),
+    signInLapsed: ({uid, card}) => ({
+      ...initialState,
+      lapsed: uid && card ? {uid, card} : null,
+    }),
+    signInRecovered: ({lapsed}) => ({...initialState, ...lapsed}),
   },
   extraReducers: builder => {
     builder.addMatcher(
@@ -57,6 +61,7 @@ export const memberSlice = createSlice({
   },
   selectors: {
     selectCard: state => state.card,
+    selectCardForTill: state => state.card ?? state.lapsed?.card,
     selectIsMember: state => state.card !== null,
     selectMembership({uid, card, lookedUp}): Membership {
       if (card) {
@@ -70,9 +75,10 @@ export const memberSlice = createSlice({
   },
 });
 
-export const {signedIn, signedOut, signInLapsed} = memberSlice.actions;
+export const {signedIn, signedOut, signInLapsed, signInRecovered} =
+  memberSlice.actions;
 export const memberLeft = isAnyOf(signedOut, signInLapsed);
-export const {selectCard, selectIsMember, selectMembership} =
+export const {selectCard, selectCardForTill, selectIsMember, selectMembership} =
   memberSlice.selectors;
 
 export const countSignOuts = createReducer(0, builder =>

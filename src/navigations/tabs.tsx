@@ -71,9 +71,7 @@ export function MainTabs(): ReactNode {
   const {t} = useTranslation();
   const {muted} = usePalette();
   const {bottom} = useSafeAreaInsets();
-  const hasLapsedCard = useAppSelector(
-    state => state.member.lapsedCard !== null,
-  );
+  const hasLapsedCard = useAppSelector(state => state.member.lapsed !== null);
   return (
     <Tabs.Navigator
       screenOptions={({route: {name}}) => ({

@@ -1,6 +1,11 @@
 import type {AppThunk} from '../../store';
 import type {Unsubscribe} from '../device';
-import {signedIn, signedOut, signInLapsed} from '../features/memberSlice';
+import {
+  signedIn,
+  signedOut,
+  signInLapsed,
+  signInRecovered,
+} from '../features/memberSlice';
 import {nazunaApi} from '../services';
 
 /** Needs no connection. The saved data goes first, since Firebase may still be starting. */
@@ -26,6 +31,8 @@ export function followSignIn(): AppThunk<Unsubscribe> {
         // Firebase also drops its user during an outage, which must not cost the barcode.
         dispatch(signInLapsed());
         dispatch(nazunaApi.util.resetApiState());
+      } else if (wasRestored && user.uid === getState().member.lapsed?.uid) {
+        dispatch(signInRecovered());
       } else if (wasRestored) {
         // Left over from a sign-out that did not finish.
         dispatch(signOut());

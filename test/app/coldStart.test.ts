@@ -11,6 +11,7 @@ import {
   openTab,
   shiftPhoneClock,
   tap,
+  untilSaved,
   views,
 } from '../support/app';
 import {addNews} from '../support/content';
@@ -77,6 +78,19 @@ test('the card survives a sign-in that Firebase lost', async () => {
   await restartToBarcode();
   await screen.findByText(/You were signed out/);
   expect(await barcodeOf(cardNumber)).toBeOnTheScreen();
+});
+
+test('a keychain that failed once gives the member back on the next start', async () => {
+  const keychain = jest
+    .spyOn(handset.secureStorage, 'setItem')
+    .mockRejectedValue(new Error('Locked'));
+  await restartToBarcode();
+  await untilSaved(handset, '"uid":"null"');
+  keychain.mockRestore();
+
+  await restartToBarcode();
+
+  expect(await button('Charge')).toBeOnTheScreen();
 });
 
 test('a card whose sign-in was lost can be removed from the phone', async () => {

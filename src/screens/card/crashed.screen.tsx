@@ -5,14 +5,14 @@ import {EmptyState} from '../../components/EmptyState';
 import {Page} from '../../components/Page';
 import {TopBar} from '../../components/TopBar';
 import {usePalette} from '../../context/paletteContext';
-import {selectCard} from '../../features/memberSlice';
+import {selectCardForTill} from '../../features/memberSlice';
 import {useAppSelector} from '../../hooks/useRedux';
 import {CardFace} from './components/CardFace';
 
 /** Takes the whole app's place after a crash. The card still works at the till. */
 export function CrashedScreen({onRetry}: {onRetry(): void}): ReactNode {
   const {t} = useTranslation();
-  const card = useAppSelector(selectCard);
+  const card = useAppSelector(selectCardForTill);
   return (
     <View className="flex-1" style={{backgroundColor: usePalette().page}}>
       <TopBar title={t('common.appName')} button="back" onPress={onRetry} />

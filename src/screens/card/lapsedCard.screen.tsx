@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {WideButton} from '../../components/WideButton';
 import {Callout} from '../../components/Callout';
 import {Page} from '../../components/Page';
+import {selectCardForTill} from '../../features/memberSlice';
 import {useBrightScreen} from '../../hooks/useBrightScreen';
 import {useAppDispatch, useAppSelector} from '../../hooks/useRedux';
 import {signOut} from '../../sync/signIn';
@@ -13,7 +14,7 @@ export function LapsedCardScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const card = useAppSelector(state => state.member.lapsedCard);
+  const card = useAppSelector(selectCardForTill);
   useBrightScreen(card?.status === 'active');
   return (
     <Page>
