@@ -13,9 +13,9 @@ const {releasePushToken, savePushDevice} = pushApi.endpoints;
 
 /**
  * Makes the server's record of this phone match who is signed in, their token
- * and their toggles. What fails is left as it is, for the next run to finish.
+ * and their toggles. Resolves to false if something is left for another run.
  */
-export function syncPushDevice(): AppThunk<Promise<void>> {
+export function syncPushDevice(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, {push}) => {
     const isMember = selectIsMember(getState());
     const heldToken = getState().push.token;
@@ -28,22 +28,20 @@ export function syncPushDevice(): AppThunk<Promise<void>> {
     const address = wantsPushes ? await push.register() : null;
     if (wantsPushes && !address) {
       // The system is slow to answer, and the token that the server holds may well be good.
-      return;
+      return false;
     }
     if (heldToken && heldToken !== address?.token) {
       const {error} = await dispatch(releasePushToken.initiate(heldToken));
       if (error) {
-        return;
+        return false;
       }
       dispatch(tokenReleased());
     }
-    if (address) {
-      await dispatch(saveIfChanged(address));
-    }
+    return address ? dispatch(saveIfChanged(address)) : true;
   };
 }
 
-function saveIfChanged(address: PushAddress): AppThunk<Promise<void>> {
+function saveIfChanged(address: PushAddress): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const {member, preferences, push} = getState();
     const prefs = {
@@ -51,7 +49,7 @@ function saveIfChanged(address: PushAddress): AppThunk<Promise<void>> {
       prefsNews: preferences.prefsNews,
     };
     if (!member.uid || shallowEqual(prefs, push.savedPrefs)) {
-      return;
+      return true;
     }
 
     dispatch(deviceSaveStarted(address.token));
@@ -59,7 +57,7 @@ function saveIfChanged(address: PushAddress): AppThunk<Promise<void>> {
       // Whoever had this phone before may still be listed under the same token.
       const {error} = await dispatch(releasePushToken.initiate(address.token));
       if (error) {
-        return;
+        return false;
       }
     }
     const {error} = await dispatch(
@@ -68,5 +66,6 @@ function saveIfChanged(address: PushAddress): AppThunk<Promise<void>> {
     if (!error) {
       dispatch(deviceSaved(prefs));
     }
+    return !error;
   };
 }

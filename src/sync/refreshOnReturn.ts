@@ -5,7 +5,10 @@ import type {AppThunk} from '../../store';
 import type {Unsubscribe} from '../device';
 import {networkChanged} from '../features/connectionSlice';
 
-const RETRY_INTERVAL = 10 * SECOND;
+const TICK = 10 * SECOND;
+// Each retry repeats billed reads, so they slow down during a long outage.
+const QUICK_RETRIES = 4;
+const TICKS_PER_SLOW_RETRY = 6;
 
 /** Refreshes what is on screen when the network, the server or the shopper comes back. */
 export function refreshOnReturn(): AppThunk<Unsubscribe> {
@@ -29,11 +32,19 @@ export function refreshOnReturn(): AppThunk<Unsubscribe> {
         });
 
         // No event says that a weak signal has become good enough.
+        let silentTicks = 0;
         const retry = setInterval(() => {
-          if (!getState().connection.serverAnswers) {
+          const {connection, api} = getState();
+          const isSilent = !connection.serverAnswers && api.config.focused;
+          silentTicks = isSilent ? silentTicks + 1 : 0;
+          if (
+            isSilent &&
+            (silentTicks <= QUICK_RETRIES ||
+              silentTicks % TICKS_PER_SLOW_RETRY === 0)
+          ) {
             dispatch(onOnline());
           }
-        }, RETRY_INTERVAL);
+        }, TICK);
 
         return () => {
           stopWatchingNetwork();

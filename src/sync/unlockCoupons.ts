@@ -1,4 +1,5 @@
 import type {AppThunk} from '../../store';
+import {selectIsMember} from '../features/memberSlice';
 import {unlockKeySpent} from '../features/pushSlice';
 import {couponApi} from '../services/couponApi';
 import {failureOf} from '../services/failure';
@@ -12,8 +13,11 @@ const FINAL_REFUSALS: Failure[] = [
 ];
 
 /** Hands in the keys of opened pushes. A key is kept until the server has judged it. */
-export function unlockCoupons(): AppThunk<Promise<void>> {
+export function unlockCoupons(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
+    if (!selectIsMember(getState())) {
+      return true;
+    }
     for (const [couponId, unlockKey] of Object.entries(
       getState().push.unlockKeys,
     )) {
@@ -28,5 +32,6 @@ export function unlockCoupons(): AppThunk<Promise<void>> {
         dispatch(unlockKeySpent(couponId));
       }
     }
+    return Object.keys(getState().push.unlockKeys).length === 0;
   };
 }
