@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import type {PushPrefs} from '../../domain/push';
+import {pushTargetSchema, type PushPrefs} from '../../domain/push';
+import type {PushMessage} from '../device';
 import {signedOut, signInLapsed} from './memberSlice';
 
 export const pushSchema = v.object({
@@ -12,12 +13,17 @@ export const pushSchema = v.object({
   ),
   /** By coupon id: keys from opened pushes that wait for a member or a connection. */
   unlockKeys: v.record(v.string(), v.string()),
+  /** Pushes that arrived while the app was open, which the system's tray never got. */
+  banners: v.array(
+    v.object({title: v.string(), body: v.string(), target: pushTargetSchema}),
+  ),
 });
 
 const initialState: v.InferOutput<typeof pushSchema> = {
   token: null,
   savedPrefs: null,
   unlockKeys: {},
+  banners: [],
 };
 
 export const pushSlice = createSlice({
@@ -34,6 +40,12 @@ export const pushSlice = createSlice({
     tokenReleased(state) {
       state.token = null;
       state.savedPrefs = null;
+    },
+    pushArrived(state, {payload}: PayloadAction<PushMessage>) {
+      state.banners.push(payload);
+    },
+    bannerDismissed(state) {
+      state.banners.shift();
     },
     unlockKeyReceived(
       state,
@@ -56,6 +68,8 @@ export const {
   deviceSaveStarted,
   deviceSaved,
   tokenReleased,
+  pushArrived,
+  bannerDismissed,
   unlockKeyReceived,
   unlockKeySpent,
 } = pushSlice.actions;

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {selectIsMember} from '../features/memberSlice';
 import {useAppSelector} from './useRedux';
@@ -9,9 +9,10 @@ const OPENED_BY_PUSH_OR_LINK = ['CouponDetail', 'NewsDetail'];
 export function useLeaveSignIn(tab: 'Home' | 'Card'): void {
   const navigation = useNavigation();
   const isMember = useAppSelector(selectIsMember);
+  const focused = useIsFocused();
 
   useEffect(() => {
-    if (!isMember) {
+    if (!isMember || !focused) {
       return;
     }
     const cameFrom = navigation.getState()?.routes.at(-2)?.name ?? '';
@@ -20,5 +21,5 @@ export function useLeaveSignIn(tab: 'Home' | 'Card'): void {
     } else {
       navigation.navigate('Tabs', {screen: tab}, {pop: true});
     }
-  }, [isMember, navigation, tab]);
+  }, [isMember, focused, navigation, tab]);
 }

@@ -1,9 +1,13 @@
-import {useCallback, useEffect, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, type ReactNode} from 'react';
 import {ToastCard} from '../components/ToastCard';
 import {useServices} from '../context/servicesContext';
 import type {PushMessage} from '../device';
-import {unlockKeyReceived} from '../features/pushSlice';
-import {useAppDispatch} from '../hooks/useRedux';
+import {
+  bannerDismissed,
+  pushArrived,
+  unlockKeyReceived,
+} from '../features/pushSlice';
+import {useAppDispatch, useAppSelector} from '../hooks/useRedux';
 import {placeOfItem, placeOfLink} from './links';
 import type {Navigator} from './routes';
 
@@ -19,7 +23,7 @@ interface Props {
 export function Arrivals({navigator, screen}: Props): ReactNode {
   const {links, push} = useServices();
   const dispatch = useAppDispatch();
-  const [[banner, ...queued], setReceived] = useState<PushMessage[]>([]);
+  const banner = useAppSelector(state => state.push.banners.at(0));
 
   const open = useCallback(
     ({target}: PushMessage) => {
@@ -38,9 +42,8 @@ export function Arrivals({navigator, screen}: Props): ReactNode {
 
   useEffect(() => push.onOpen(open), [push, open]);
   useEffect(
-    () =>
-      push.onReceive(message => setReceived(earlier => [...earlier, message])),
-    [push],
+    () => push.onReceive(message => dispatch(pushArrived(message))),
+    [push, dispatch],
   );
   useEffect(
     () =>
@@ -58,7 +61,9 @@ export function Arrivals({navigator, screen}: Props): ReactNode {
   if (!banner || BARCODE_SCREENS.includes(screen)) {
     return null;
   }
-  const dismiss = (): void => setReceived(queued);
+  const dismiss = (): void => {
+    dispatch(bannerDismissed());
+  };
   const onPress = (): void => {
     dismiss();
     open(banner);

@@ -9,6 +9,7 @@ import {
   launch,
   launchAs,
   launchAsGuest,
+  openFromMenu,
   openTab,
   signInAs,
   tap,
@@ -68,6 +69,24 @@ test('a push tapped while signed out opens its coupon after sign-in', async () =
   act(() => push.emitOpen(message));
   await tap('Sign in or sign up');
   await signInAs(member);
+  expect(await screen.findByText(coupon.terms)).toBeOnTheScreen();
+});
+
+test('a push tapped in the middle of signing in still opens its coupon', async () => {
+  const message = await sendPush();
+  const {push} = await launchAsGuest();
+  await openFromMenu('Sign in or sign up');
+  act(() => push.emitOpen(message));
+  await tap('Sign in or sign up');
+  await signInAs(member);
+  expect(await screen.findByText(coupon.terms)).toBeOnTheScreen();
+});
+
+test('a banner that was not opened is still there after a restart', async () => {
+  const message = await sendPush();
+  await untilSaved(handset, message.title);
+  await launch(handset);
+  await tap(message.title);
   expect(await screen.findByText(coupon.terms)).toBeOnTheScreen();
 });
 

@@ -1,4 +1,8 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
 import {NotLoaded} from '../../components/NotLoaded';
 import {FormPage, Page} from '../../components/Page';
@@ -11,6 +15,7 @@ import {EmailStep} from './components/EmailStep';
 
 export function SignInScreen(): ReactNode {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const membership = useAppSelector(selectMembership);
   const cardLookUp = useCardLookUp();
   const [email, setEmail] = useState('');
@@ -18,10 +23,10 @@ export function SignInScreen(): ReactNode {
 
   useLeaveSignIn('Home');
   useEffect(() => {
-    if (membership === 'unregistered') {
+    if (membership === 'unregistered' && focused) {
       navigation.dispatch(StackActions.replace('Register'));
     }
-  }, [membership, navigation]);
+  }, [membership, focused, navigation]);
 
   if (membership !== 'guest') {
     return (
