@@ -1,8 +1,6 @@
 import {useServices} from '../context/servicesContext';
 import type {Permission} from '../device';
-import {nazunaApi} from '../services';
 import {usePermissionQuery} from '../services/phoneApi';
-import {useAppDispatch} from './useRedux';
 
 export interface PermissionControl {
   /** Undefined until the phone has answered. */
@@ -15,12 +13,11 @@ export interface PermissionControl {
 
 export function usePermission(name: 'location' | 'push'): PermissionControl {
   const services = useServices();
-  const dispatch = useAppDispatch();
-  const status = usePermissionQuery(name).data;
+  const {data: status, refetch} = usePermissionQuery(name);
 
   async function ask(): Promise<void> {
     await services[name].requestPermission();
-    dispatch(nazunaApi.util.invalidateTags(['Permissions']));
+    refetch();
   }
 
   return {

@@ -1,7 +1,6 @@
 import {useServices} from '../context/servicesContext';
 import {preferencesChanged} from '../features/preferencesSlice';
-import {nazunaApi} from '../services';
-import {useStepsQuery, type StepReading} from '../services/phoneApi';
+import {phoneApi, useStepsQuery, type StepReading} from '../services/phoneApi';
 import {useToday} from './useClock';
 import {useAppDispatch, useAppSelector} from './useRedux';
 
@@ -30,9 +29,12 @@ export function useSteps({repeatEvery = 0} = {}): Steps {
 export function useConnectHealth(): () => Promise<void> {
   const {steps} = useServices();
   const dispatch = useAppDispatch();
+  const today = useToday();
+  // Not a cache tag, whose refetch would wait for every hanging request.
+  const readSteps = phoneApi.usePrefetch('steps', {force: true});
   return async () => {
     await steps.requestAccess();
     dispatch(preferencesChanged({healthLinked: true}));
-    dispatch(nazunaApi.util.invalidateTags(['Permissions']));
+    readSteps(today);
   };
 }

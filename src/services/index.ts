@@ -4,15 +4,7 @@ import type {RequestError} from './failure';
 /** Each area injects its own endpoints. */
 export const nazunaApi = createApi({
   baseQuery: fakeBaseQuery<RequestError>(),
-  tagTypes: [
-    'Coupons',
-    'Flyers',
-    'Miles',
-    'MyStores',
-    'News',
-    'Permissions',
-    'Points',
-  ],
+  tagTypes: ['Coupons', 'Flyers', 'Miles', 'MyStores', 'News', 'Points'],
   refetchOnFocus: true,
   refetchOnReconnect: true,
   endpoints: () => ({}),

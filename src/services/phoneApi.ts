@@ -12,11 +12,10 @@ export interface StepReading {
 }
 
 // As queries, these are read again when the shopper returns from the system's settings.
-const phoneApi = nazunaApi.injectEndpoints({
+export const phoneApi = nazunaApi.injectEndpoints({
   endpoints: build => ({
     permission: build.query<Permission, 'location' | 'push'>({
       queryFn: fromPhone((name, services) => services[name].permission()),
-      providesTags: ['Permissions'],
     }),
     fix: build.query<Fix | null, void>({
       queryFn: fromPhone((_, {location}) => location.currentFix()),
@@ -36,7 +35,6 @@ const phoneApi = nazunaApi.injectEndpoints({
           stepsToday: days[0].steps,
         };
       }),
-      providesTags: ['Permissions'],
     }),
   }),
 });

@@ -76,6 +76,15 @@ test('with a server that never answers, the button spins and then offers a retry
   expect(await button('Retry')).toBeEnabled();
 });
 
+test('a code whose reply was lost is spent, and the retry asks for a new one', async () => {
+  network.loseReplyTo('verifyCode');
+  await signInWith(newEmail());
+  await screen.findByText(/Could not connect/);
+  network.reset();
+  await tap('Retry');
+  expect(await screen.findByText(/That code has expired/)).toBeOnTheScreen();
+});
+
 test('a new code cannot be asked for at once', async () => {
   await typeEmail(newEmail());
   await tap('Send code');
