@@ -8,7 +8,6 @@ import {
   type,
 } from '../support/app';
 import {newestCode} from '../support/backend';
-import {empty} from '../support/content';
 import {makeMember, newEmail} from '../support/people';
 
 async function typeEmail(email: string) {
@@ -34,7 +33,6 @@ test('a new shopper goes on to registration', async () => {
 
 test('a returning member goes to Home', async () => {
   const {email} = await makeMember();
-  await empty('signInCodes', 'rateLimits');
   await signInWith(email);
   expect(await button('Show your barcode at the till')).toBeOnTheScreen();
 });

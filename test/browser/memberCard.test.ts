@@ -1,44 +1,16 @@
 import {scanGrayBuffer} from '@undecaf/zbar-wasm';
 import {PNG} from 'pngjs';
-import {launchChromium} from '../../dev/chromium';
-import {startMetro} from '../../dev/metro';
-import {openPreview} from '../../dev/screenshots/openPreview';
-import {Visitor} from '../../dev/screenshots/Visitor';
-import {MINUTE} from '../../domain/time';
 import {documentsOf} from '../support/admin';
-import {backend, clearBackend, client} from '../support/backend';
-import {empty} from '../support/content';
-import {makeMember} from '../support/people';
+import {PREVIEW_START_LIMIT, startPreview} from '../support/preview';
 
 // Start, eight pairs of digits and a check symbol of 11 modules each, and a stop of 13.
 const MODULES = 123;
 
-let browser;
-let metro;
-let page;
-let member;
-
+let page, member, stop;
 beforeAll(async () => {
-  await clearBackend();
-  [browser, metro, member] = await Promise.all([
-    launchChromium(),
-    startMetro(backend.ports),
-    makeMember(),
-  ]);
-  await empty('signInCodes', 'rateLimits');
-  page = await openPreview(browser, backend.ports, {
-    width: 320,
-    theme: 'light',
-    language: 'en',
-  });
-  const visitor = new Visitor(page, client, '', 'en');
-  for (const button of ['Get started', 'Not now', 'Not now', 'Not now']) {
-    await visitor.tap(button);
-  }
-  await visitor.signIn(member.email);
-}, 10 * MINUTE);
-
-afterAll(() => Promise.all([browser?.close(), metro?.stop()]));
+  ({page, member, stop} = await startPreview());
+}, PREVIEW_START_LIMIT);
+afterAll(() => stop());
 
 async function pictureOf(target, theme: string) {
   await page.emulateMedia({colorScheme: theme});
