@@ -23,6 +23,7 @@ export async function openPreview(
   const page = await browser.newPage({
     viewport: {width, height: HEIGHTS[width]},
     deviceScaleFactor: 2,
+    hasTouch: true,
     colorScheme: theme,
     locale: language,
     storageState,
