@@ -31,7 +31,8 @@ export function createSecureStorage(storage: KeyValueStorage): SecureStorage {
   return {
     async getItem(key) {
       await ready;
-      const item = await getItem(key, OPTIONS);
+      // A read that throws would stop Firebase Auth from starting, and with it every request.
+      const item = await getItem(key, OPTIONS).catch(() => null);
       return item?.value ?? null;
     },
     async setItem(key, value) {

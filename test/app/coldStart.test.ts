@@ -82,8 +82,8 @@ test('the card survives a sign-in that Firebase lost', async () => {
 
 test('a keychain that failed once gives the member back on the next start', async () => {
   const keychain = jest
-    .spyOn(handset.secureStorage, 'setItem')
-    .mockRejectedValue(new Error('Locked'));
+    .spyOn(handset.secureStorage, 'getItem')
+    .mockResolvedValue(null);
   await restartToBarcode();
   await untilSaved(handset, '"uid":"null"');
   keychain.mockRestore();

@@ -31,3 +31,8 @@ test('unreadable ordinary storage does not cost the sign-in', async () => {
 test('the sign-in is saved without a biometric lock', () => {
   expect(mockKeychain.get('user').options.accessControl).toBe('none');
 });
+
+test('a keychain that cannot be read holds no sign-in', async () => {
+  jest.spyOn(mockKeychain, 'get').mockRejectedValueOnce(new Error('Locked'));
+  expect(await createSecureStorage(install).getItem('user')).toBeNull();
+});
