@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {TEST_PUSHES} from '../sampleData/pushes';
 import type {Visitor} from './Visitor';
 
 export async function passOnboarding(visitor: Visitor): Promise<void> {
@@ -53,6 +54,10 @@ async function scratch(visitor: Visitor): Promise<void> {
   await visitor.tap(t('scratch.reveal'));
   await visitor.shoot('scratch-result');
   await visitor.back();
+  await visitor.tap(t('checkIn.actionAt', {name: ''}));
+  await page.getByRole('alert').waitFor();
+  await visitor.shoot('checked-in');
+  await visitor.tap(t('common.dismiss'));
 }
 
 async function spendCoupon(visitor: Visitor): Promise<void> {
@@ -83,4 +88,10 @@ export async function newcomerTour(visitor: Visitor): Promise<void> {
   await visitor.setPhone({connected: false});
   await visitor.openFromMenu(visitor.t('screens.Flyers'));
   await visitor.shoot('flyers-failed');
+  await visitor.back();
+  await visitor.page.evaluate(
+    message => window.standIns?.push.emitReceive(message),
+    TEST_PUSHES[0],
+  );
+  await visitor.shoot('push-banner');
 }
