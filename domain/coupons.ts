@@ -59,6 +59,10 @@ export function couponState(coupon: CouponTimes, now: Instant): CouponState {
   return coupon.acquiredAt === null ? 'available' : 'acquired';
 }
 
+export function isOver({state}: MemberCoupon): boolean {
+  return state === 'used' || state === 'expired';
+}
+
 export function showsBarcode(coupon: CouponTimes, now: Instant): boolean {
   return coupon.usedAt === null
     ? couponState(coupon, now) === 'acquired'

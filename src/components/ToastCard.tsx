@@ -42,7 +42,7 @@ export function ToastCard({message, onDismiss}: Props): ReactNode {
         {
           bottom,
           backgroundColor: palette.surface,
-          borderLeftColor: palette[message.tone],
+          borderColor: palette[message.tone],
         },
       ]}>
       <Row
@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
     right: 0,
     margin: 12,
     borderRadius: 16,
-    borderLeftWidth: 5,
+    borderWidth: 1,
+    borderLeftWidth: 6,
     boxShadow: SHADOWS.soft,
   },
 });

@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isOver} from '../../../domain/coupons';
 import {WideButton} from '../../components/WideButton';
 import {AppText} from '../../components/AppText';
 import {NeedsConnection} from '../../components/Callout';
@@ -53,7 +54,7 @@ function CouponDetail({couponId}: {couponId: string}): ReactNode {
         <SectionTitle>{t('coupons.terms')}</SectionTitle>
         <AppText tone="muted">{coupon.terms || t('coupons.noTerms')}</AppText>
       </Page>
-      {(state === 'available' || state === 'acquired') && (
+      {!isOver(coupon) && (
         <View className="gap-2 px-4 pb-4 pt-2">
           {!online && <NeedsConnection />}
           {state === 'available' ? (

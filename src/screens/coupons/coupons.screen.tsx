@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {MemberCoupon} from '../../../domain/coupons';
+import {isOver, type MemberCoupon} from '../../../domain/coupons';
 import {Chip, ChipStrip} from '../../components/Chip';
 import {SavedList} from '../../components/SavedList';
 import {useCoupons} from '../../hooks/useCoupons';
@@ -16,9 +16,9 @@ export function CouponsScreen(): ReactNode {
   const coupons = useCoupons();
   const [chosen, setChosen] = useState<Filter>('all');
   const matching = (filter: Filter): MemberCoupon[] | null =>
-    coupons.data?.filter(
-      coupon => filter === 'all' || coupon.state === filter,
-    ) ?? null;
+    coupons.data
+      ?.filter(coupon => filter === 'all' || coupon.state === filter)
+      .sort((a, b) => Number(isOver(a)) - Number(isOver(b))) ?? null;
 
   return (
     <SavedList

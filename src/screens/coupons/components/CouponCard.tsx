@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {MemberCoupon} from '../../../../domain/coupons';
+import {isOver, type MemberCoupon} from '../../../../domain/coupons';
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Panel} from '../../../components/Panel';
@@ -29,12 +29,15 @@ export function CouponCard({
   const {t} = useTranslation();
   const {moment} = useDateFormats();
   const {state, limitedFor, milesCost} = coupon;
-  const isOver = state === 'used' || state === 'expired';
   return (
     <Panel onPress={onPress}>
-      <Picture url={coupon.imageUrl} aspectRatio={16 / 9} faded={isOver} />
+      <Picture
+        url={coupon.imageUrl}
+        aspectRatio={16 / 9}
+        faded={isOver(coupon)}
+      />
       <View className="gap-1 p-4">
-        <AppText kind="title" tone={isOver ? 'muted' : 'bad'}>
+        <AppText kind="title" tone={isOver(coupon) ? 'muted' : 'bad'}>
           {coupon.discountText}
         </AppText>
         <AppText kind="row">{coupon.title}</AppText>
