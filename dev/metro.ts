@@ -27,6 +27,8 @@ export async function startMetro(ports: {metro: number}): Promise<Metro> {
       stdio: ['ignore', 'inherit', 'inherit'],
       env: {
         ...process.env,
+        // Under Jest it would be `test`, in which Reanimated moves nothing.
+        NODE_ENV: 'development',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         // Stops a download of the debugger.

@@ -81,12 +81,16 @@ test('the card survives a sign-in that Firebase lost', async () => {
 });
 
 test('a keychain that failed once gives the member back on the next start', async () => {
-  const keychain = jest
-    .spyOn(handset.secureStorage, 'getItem')
-    .mockResolvedValue(null);
+  const {secureStorage} = handset;
+  const locked = () => Promise.reject(new Error('Locked'));
+  handset.secureStorage = {
+    getItem: async () => null,
+    setItem: locked,
+    removeItem: locked,
+  };
   await restartToBarcode();
   await untilSaved(handset, '"uid":"null"');
-  keychain.mockRestore();
+  handset.secureStorage = secureStorage;
 
   await restartToBarcode();
 

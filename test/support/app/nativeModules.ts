@@ -11,6 +11,11 @@ jest.mock(
 jest.mock('expo-image', () => ({Image: 'Image'}));
 jest.mock('expo-localization', () => ({useLocales: jest.fn()}));
 
+// Metro takes this component's source. Jest would take its build, which has lost its worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 // The drawer's use of a deprecated module would be reported once for every test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
