@@ -30,6 +30,9 @@ async function tabs(visitor: Visitor): Promise<void> {
     .getByText(t('checkIn.title'))
     .evaluate(title => title.scrollIntoView());
   await visitor.shoot('miles-check-in');
+  await visitor.tap(t('miles.count', {count: 200}));
+  await visitor.shoot('reward');
+  await visitor.back();
 }
 
 async function drawer(visitor: Visitor): Promise<void> {
@@ -74,6 +77,18 @@ async function settings(visitor: Visitor): Promise<void> {
   await visitor.back();
 }
 
+async function lostSignIn(visitor: Visitor): Promise<void> {
+  const {t, page} = visitor;
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter(key => key.startsWith('firebase:'))
+      .forEach(key => localStorage.removeItem(key)),
+  );
+  await page.reload();
+  await visitor.tap(t('home.getCard'));
+  await visitor.shoot('card-signed-out');
+}
+
 /** The screens of a member with some history. It changes nothing, so it can be repeated. */
 export async function memberTour(visitor: Visitor): Promise<void> {
   const {t} = visitor;
@@ -85,4 +100,5 @@ export async function memberTour(visitor: Visitor): Promise<void> {
   await visitor.shoot('card-offline');
   await visitor.openMenu();
   await visitor.shoot('menu');
+  await lostSignIn(visitor);
 }

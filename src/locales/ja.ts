@@ -311,7 +311,7 @@ export const ja: Translated<typeof en> = {
     today: '今日の歩数',
     unit: '歩',
     count: '{{count, number}}歩',
-    toNextMile: '次のマイルまであと{{count, number}}歩',
+    toNextMile: 'あと{{count, number}}歩で次のマイル',
     goalReached: '今日の目標を達成しました',
     dueTomorrow: '現在{{count}}マイル分（明日加算）',
     rule: '{{steps, number}}歩ごとに1マイル、1日{{max}}マイルまで。7日以内にアプリを開くと加算されます。',
