@@ -1,6 +1,7 @@
 const backend = {
   globalSetup: '<rootDir>/test/support/globalSetup.ts',
   globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
+  setupFiles: ['<rootDir>/test/support/freshConnections.ts'],
 };
 
 const node = {
